@@ -1,0 +1,47 @@
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+const moduleNameMapper = {
+  '\\.css$': '<rootDir>/tests/support/emptyModule.js',
+  '^~/(.*)$': '<rootDir>/$1',
+  '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+};
+
+function createNodeProject(displayName, directories) {
+  return {
+    displayName,
+    roots: directories.map((directory) => `<rootDir>/tests/${directory}`),
+    testMatch: ['**/*.test.ts'],
+    testEnvironment: 'node',
+    moduleNameMapper,
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!expo/)'],
+  };
+}
+
+function createPhoneProject(platform) {
+  const [packagePattern, ...otherPatterns] = iosPreset.transformIgnorePatterns;
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/{screens,device}/**/*.test.ts?(x)'],
+    modulePathIgnorePatterns: ['<rootDir>/server/', '<rootDir>/dist/'],
+    moduleNameMapper,
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
+    transformIgnorePatterns: [
+      packagePattern.replace('(?!(', '(?!(@notifee|@shopify/flash-list|'),
+      ...otherPatterns,
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createNodeProject('unit', ['domain', 'services', 'dev']),
+    createNodeProject('contract', ['contract']),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};

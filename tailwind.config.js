@@ -1,0 +1,48 @@
+const path = require('node:path');
+const plugin = require('tailwindcss/plugin');
+
+const colors = require('./constants/colors.json');
+
+function toChannels(hexColor) {
+  return hexColor
+    .match(/\w\w/g)
+    .map((channel) => parseInt(channel, 16))
+    .join(' ');
+}
+
+function toVariables(palette) {
+  return Object.fromEntries(
+    Object.entries(palette).map(([name, hexColor]) => [`--color-${name}`, toChannels(hexColor)])
+  );
+}
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: ['app', 'components', 'constants', 'contexts'].map((directory) =>
+    path.join(__dirname, directory, '**/*.{ts,tsx}')
+  ),
+  darkMode: 'class',
+  presets: [require('nativewind/preset')],
+  // A phone selects a weight by font family, so `font-bold` names a family here.
+  corePlugins: { fontWeight: false },
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      black: '#000000',
+      ...Object.fromEntries(
+        Object.keys(colors.light).map((name) => [name, `rgb(var(--color-${name}) / <alpha-value>)`])
+      ),
+    },
+    fontFamily: {
+      normal: ['Inter_400Regular'],
+      medium: ['Inter_500Medium'],
+      semibold: ['Inter_600SemiBold'],
+      bold: ['Inter_700Bold'],
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({ ':root': toVariables(colors.light), '.dark:root': toVariables(colors.dark) })
+    ),
+  ],
+};

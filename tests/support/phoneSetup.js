@@ -1,0 +1,29 @@
+require('@shopify/flash-list/jestSetup');
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest')
+);
+
+// expo-router's testing library replaces react-native-reanimated with this module, whose shared
+// values lack the listener methods that react-native-actions-sheet calls.
+jest.mock('react-native-reanimated/mock', () => {
+  const { useState } = require('react');
+  const reanimated = jest.requireActual('react-native-reanimated/mock');
+  const createSharedValue = (value) => ({
+    value,
+    get() {
+      return this.value;
+    },
+    set(nextValue) {
+      this.value = nextValue;
+    },
+    addListener() {},
+    removeListener() {},
+  });
+  return {
+    ...reanimated,
+    useReducedMotion: () => true,
+    useSharedValue: (value) => useState(() => createSharedValue(value))[0],
+  };
+});
