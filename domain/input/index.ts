@@ -1,0 +1,5 @@
+export * from './dateSchemas';
+export * from './errorCodes';
+export * from './numberSchemas';
+export * from './parseAmountInput';
+export * from './textSchemas';
