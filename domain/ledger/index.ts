@@ -1,0 +1,10 @@
+export * from './balances';
+export * from './buildLedger';
+export * from './countedDays';
+export * from './days/entries';
+export * from './days/segments';
+export * from './periods';
+export * from './safeCashOut';
+export * from './schedule/closes';
+export * from './schedule/payRules';
+export type * from './types';

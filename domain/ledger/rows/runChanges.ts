@@ -1,0 +1,74 @@
+import { ONE_DAY, type Amount } from '~/domain/amounts';
+import { getDayCount, type DayNumber } from '~/domain/dates';
+import type { DaySegment } from '~/domain/ledger/days/segments';
+import { findFirstIndex } from '~/domain/ledger/ordering';
+import { getPayRules, type PaySchedule } from '~/domain/ledger/schedule/payRules';
+import type { BalanceChange, BalanceKind, RowReason } from '~/domain/ledger/types';
+import type { Activity } from '~/types/records';
+
+/** For each balance, the days on which a run must end, in ascending order. */
+export type RunEndDays = Record<BalanceKind, readonly DayNumber[]>;
+
+/** Splits the counted days of `segments` into runs. Days that change no balance give none. */
+export function createRunChanges(
+  segments: readonly DaySegment[],
+  schedule: PaySchedule,
+  openingDay: DayNumber,
+  runEndDays: RunEndDays
+): BalanceChange[] {
+  const changes: BalanceChange[] = [];
+  for (const segment of segments) {
+    const effect = getEffect(segment);
+    if (effect === 'neutral') {
+      continue;
+    }
+    const balance = segment.dayType === 'vacation' ? 'vacation' : 'daysOff';
+    let startDay = Math.max(segment.startDay, openingDay + 1);
+    while (startDay <= segment.endDay) {
+      const endDay = Math.min(segment.endDay, getFirstDayFrom(runEndDays[balance], startDay));
+      const run = { startDay, endDay, amountPerDay: getAmountPerDay(effect, schedule, startDay) };
+      changes.push({
+        day: endDay,
+        balance,
+        amount: run.amountPerDay * getDayCount(run),
+        reason: getReason(segment),
+        note: segment.entry.record.note,
+        sourceType: segment.entry.recordType,
+        sourceId: segment.entry.record.id,
+        run,
+      });
+      startDay = endDay + 1;
+    }
+  }
+  return changes;
+}
+
+function getEffect({ dayType, entry }: DaySegment): Activity['effect'] {
+  switch (entry.recordType) {
+    case 'trip':
+      return dayType === 'onBoard' ? 'earns' : 'neutral';
+    case 'leave':
+      return 'uses';
+    case 'activity':
+      return entry.record.effect;
+  }
+}
+
+function getReason({ entry }: DaySegment): RowReason {
+  switch (entry.recordType) {
+    case 'trip':
+      return 'onBoard';
+    case 'leave':
+      return entry.record.kind === 'home' ? 'homeLeave' : 'vacation';
+    case 'activity':
+      return entry.record.kind;
+  }
+}
+
+function getAmountPerDay(effect: 'earns' | 'uses', schedule: PaySchedule, day: DayNumber): Amount {
+  return effect === 'earns' ? getPayRules(schedule, day).accrualRate : -ONE_DAY;
+}
+
+function getFirstDayFrom(sortedDays: readonly DayNumber[], startDay: DayNumber): DayNumber {
+  return sortedDays[findFirstIndex(sortedDays, (day) => day >= startDay)] ?? Infinity;
+}
