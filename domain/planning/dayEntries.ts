@@ -1,6 +1,5 @@
-import sortBy from 'lodash/sortBy';
-
 import { type DayRange, getRecordRange, toRecordDates } from '~/domain/dates';
+import { listRangeEntries, type RangeEntry } from '~/domain/ledger';
 import type { Account, RecordChange } from '~/types/records';
 
 /** A record that gives days a type. No two of them may share a day. */
@@ -10,14 +9,11 @@ export type TripEntry = RecordChange<'trip'>;
 
 /** Lists the account's trips, leave and activities in ascending `startDate` order. */
 export function listDayEntries(account: Account): DayEntry[] {
-  return sortBy<DayEntry>(
-    [
-      ...account.trips.map((record) => ({ recordType: 'trip' as const, record })),
-      ...account.leaves.map((record) => ({ recordType: 'leave' as const, record })),
-      ...account.activities.map((record) => ({ recordType: 'activity' as const, record })),
-    ],
-    (entry) => entry.record.startDate
-  );
+  return listRangeEntries(account).map(toDayEntry);
+}
+
+export function toDayEntry({ startDay, endDay, ...entry }: RangeEntry): DayEntry {
+  return entry;
 }
 
 export function getEntryRange(entry: DayEntry): DayRange {
@@ -40,10 +36,4 @@ export function isHomeLeave(entry: DayEntry): boolean {
 /** Trips and home leave form the rota. Bulk operations never move a vacation or an activity. */
 export function isRotaEntry(entry: DayEntry): boolean {
   return isTrip(entry) || isHomeLeave(entry);
-}
-
-/** Returns the `entries` that share at least one day with `range`. */
-export function findClashes(entries: DayEntry[], range: DayRange): DayEntry[] {
-  const { startDate, endDate } = toRecordDates(range);
-  return entries.filter(({ record }) => record.startDate <= endDate && record.endDate >= startDate);
 }

@@ -1,10 +1,6 @@
 import type { DayRange } from '~/domain/dates';
-import {
-  type DayEntry,
-  findClashes,
-  getEntryRange,
-  listDayEntries,
-} from '~/domain/planning/dayEntries';
+import { findClashes, listRangeEntries } from '~/domain/ledger';
+import { type DayEntry, getEntryRange, toDayEntry } from '~/domain/planning/dayEntries';
 import { diffEntries, type PlanResult } from '~/domain/planning/planResult';
 import { subtractRanges } from '~/domain/planning/ranges';
 import { trimEntry } from '~/domain/planning/trimEntry';
@@ -33,8 +29,8 @@ export function makeRoom(account: Account, draft: DayEntry, createId: () => stri
 }
 
 function findDraftClashes(account: Account, draft: DayEntry): DayEntry[] {
-  const others = listDayEntries(account).filter((entry) => entry.record.id !== draft.record.id);
-  return findClashes(others, getEntryRange(draft));
+  const entries = listRangeEntries(account);
+  return findClashes(entries, getEntryRange(draft), draft.record.id).map(toDayEntry);
 }
 
 function getAction(remainingRanges: DayRange[]): RoomEffect['action'] {

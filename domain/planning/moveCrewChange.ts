@@ -4,7 +4,6 @@ import { type DayRange, getDayCount, getRecordRange, intersectRanges } from '~/d
 import { MAX_DAY, MAX_RANGE_DAYS, MIN_DAY } from '~/domain/limits';
 import {
   type DayEntry,
-  findClashes,
   getEntryRange,
   isHomeLeave,
   isRotaEntry,
@@ -62,10 +61,15 @@ export function moveCrewChange(
   const problem =
     findLengthProblem(move.trip, tripRange) ??
     findDateProblem([...movedEntries.map(getEntryRange), ...vacatedRanges]) ??
-    findClashProblem(movedEntries, fixedEntries);
+    findClashProblem(move.trip, movedEntries, fixedEntries);
   if (problem) return { status: 'blocked', problem };
 
-  const trimmedEntries = trimHomeLeave(movedEntries, fixedEntries, createId);
+  const claimedRanges = movedEntries.filter(isTrip).map((trip) => getClaimedRange(trip, move.trip));
+  const retainedEntries = trimHomeLeave(fixedEntries, claimedRanges, createId);
+  const trimmedEntries = [
+    ...retainedEntries,
+    ...trimHomeLeave(movedEntries, retainedEntries.map(getEntryRange), createId),
+  ];
   return diffEntries(entries, addHomeLeave(trimmedEntries, vacatedRanges, createId));
 }
 
@@ -87,8 +91,8 @@ function listReleasedDays({ trip, edge, offsetDays, mode }: CrewChangeMove): Day
 }
 
 /**
- * Returns the days that the vacations and activities within the rota would cover if they shifted
- * with it. They do not shift, so those days would otherwise become unlogged.
+ * Returns the days that the vacations and activities within the rota would pass over if they
+ * shifted with it. They do not shift, so those days would otherwise become unlogged.
  */
 function listShiftedBreaks(
   move: CrewChangeMove,
@@ -105,7 +109,10 @@ function listShiftedBreaks(
   );
   return breakRanges
     .filter((range) => rotaBlocks.some((block) => intersectRanges(block, range)))
-    .map((range) => shiftRange(range, move.offsetDays));
+    .map(({ startDay, endDay }) => ({
+      startDay: startDay + Math.min(0, move.offsetDays),
+      endDay: endDay + Math.max(0, move.offsetDays),
+    }));
 }
 
 function findLengthProblem(trip: Trip, range: DayRange): MoveProblem | null {
@@ -119,29 +126,32 @@ function findDateProblem(ranges: DayRange[]): MoveProblem | null {
   return isOutOfRange ? { code: 'dateOutOfRange' } : null;
 }
 
-function findClashProblem(movedEntries: DayEntry[], fixedEntries: DayEntry[]): MoveProblem | null {
+function findClashProblem(
+  trip: Trip,
+  movedEntries: DayEntry[],
+  fixedEntries: DayEntry[]
+): MoveProblem | null {
   const blockingEntries = fixedEntries.filter((entry) => !isHomeLeave(entry));
   for (const movedTrip of movedEntries.filter(isTrip)) {
-    const [entry] = findClashes(blockingEntries, getEntryRange(movedTrip));
+    const range = getClaimedRange(movedTrip, trip);
+    const entry = blockingEntries.find((other) => intersectRanges(range, getEntryRange(other)));
     if (entry) return { code: 'clash', movedTrip, entry };
   }
   return null;
 }
 
-/** Trims fixed home leave around the moved trips, and moved home leave around the fixed entries. */
+/** Extends the range to the old start of `trip`, so that no earlier entry is skipped over. */
+function getClaimedRange(movedTrip: DayEntry, trip: Trip): DayRange {
+  const { startDay, endDay } = getEntryRange(movedTrip);
+  return { startDay, endDay: Math.max(endDay, getRecordRange(trip).startDay) };
+}
+
 function trimHomeLeave(
-  movedEntries: DayEntry[],
-  fixedEntries: DayEntry[],
+  entries: DayEntry[],
+  excludedRanges: DayRange[],
   createId: () => string
 ): DayEntry[] {
-  const trimAround = (entries: DayEntry[], others: DayEntry[]): DayEntry[] => {
-    const excludedRanges = others.map(getEntryRange);
-    return entries.flatMap((entry) =>
-      isHomeLeave(entry) ? trimEntry(entry, excludedRanges, createId) : [entry]
-    );
-  };
-  return [
-    ...trimAround(fixedEntries, movedEntries.filter(isTrip)),
-    ...trimAround(movedEntries, fixedEntries),
-  ];
+  return entries.flatMap((entry) =>
+    isHomeLeave(entry) ? trimEntry(entry, excludedRanges, createId) : [entry]
+  );
 }

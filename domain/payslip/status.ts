@@ -1,0 +1,100 @@
+import maxBy from 'lodash/maxBy';
+
+import { type DayNumber, toDayNumber } from '~/domain/dates';
+import type { BalanceKind, Ledger, RangeEntry } from '~/domain/ledger';
+import { getCountedPeriod } from '~/domain/payslip/causeCandidates';
+import {
+  type BalanceComparison,
+  findPayslipCheck,
+  listDifferences,
+  listPayslipChecks,
+} from '~/domain/payslip/comparison';
+import type { PayslipCheck } from '~/types/records';
+
+/** A record that counts towards a checked balance and was saved after the check. */
+export interface LaterEdit {
+  recordType: RangeEntry['recordType'] | 'cashOut' | 'adjustment' | 'payRuleChange';
+  id: string;
+  /** The first day that the record affects. */
+  day: DayNumber;
+  updatedAt: string;
+}
+
+export interface DifferingStatus {
+  state: 'differs';
+  closeDay: DayNumber;
+  check: PayslipCheck;
+  differences: BalanceComparison[];
+  laterEdit: LaterEdit | null;
+}
+
+export type CheckStatus =
+  | { state: 'beforeOpening' | 'notClosed' | 'unchecked'; closeDay: DayNumber }
+  | { state: 'matches'; closeDay: DayNumber; check: PayslipCheck }
+  | DifferingStatus;
+
+/** A check stores only the payslip's figures, so its status follows every edit and deletion. */
+export function getCheckStatus(ledger: Ledger, closeDay: DayNumber): CheckStatus {
+  if (closeDay <= ledger.openingDay) return { state: 'beforeOpening', closeDay };
+  const check = findPayslipCheck(ledger, closeDay);
+  if (!check) return { state: closeDay > ledger.today ? 'notClosed' : 'unchecked', closeDay };
+
+  const differences = listDifferences(ledger, check);
+  if (differences.length === 0) return { state: 'matches', closeDay, check };
+  const laterEdits = differences
+    .flatMap(({ balance }) => listBalanceRecords(ledger, balance))
+    .filter((edit) => edit.day <= closeDay && getEditTime(edit) > getEditTime(check));
+  const laterEdit = maxBy(laterEdits, getEditTime) ?? null;
+  return { state: 'differs', closeDay, check, differences, laterEdit };
+}
+
+/**
+ * Returns the oldest differing check that is still unresolved. A later matching check resolves a
+ * difference (payroll caught up), unless the differing period itself was edited after its check.
+ */
+export function findUnresolvedCheck(ledger: Ledger): DifferingStatus | null {
+  const statuses = listPayslipChecks(ledger).map((check) =>
+    getCheckStatus(ledger, toDayNumber(check.closeDate))
+  );
+  const lastMatchIndex = statuses.map((status) => status.state).lastIndexOf('matches');
+  const unresolved = statuses.find(
+    (status, index): status is DifferingStatus =>
+      status.state === 'differs' && (index > lastMatchIndex || isPeriodEdited(ledger, status))
+  );
+  return unresolved ?? null;
+}
+
+function isPeriodEdited(ledger: Ledger, { closeDay, laterEdit }: DifferingStatus): boolean {
+  return laterEdit !== null && laterEdit.day >= getCountedPeriod(ledger, closeDay).startDay;
+}
+
+function getEditTime({ updatedAt }: { updatedAt: string }): number {
+  return Date.parse(updatedAt);
+}
+
+function listBalanceRecords({ account, entries }: Ledger, balance: BalanceKind): LaterEdit[] {
+  const toEdit = (
+    recordType: LaterEdit['recordType'],
+    { id, updatedAt }: { id: string; updatedAt: string },
+    date: string
+  ): LaterEdit => ({ recordType, id, updatedAt, day: toDayNumber(date) });
+
+  return [
+    ...entries
+      .filter((entry) => getEntryBalance(entry) === balance)
+      .map(({ recordType, record }) => toEdit(recordType, record, record.startDate)),
+    ...(balance === 'daysOff' ? account.cashOuts : []).map((cashOut) =>
+      toEdit('cashOut', cashOut, cashOut.date)
+    ),
+    ...account.adjustments
+      .filter((adjustment) => adjustment.balance === balance)
+      .map((adjustment) => toEdit('adjustment', adjustment, adjustment.date)),
+    ...account.payRuleChanges.map((change) =>
+      toEdit('payRuleChange', change, change.effectiveDate)
+    ),
+  ];
+}
+
+function getEntryBalance(entry: RangeEntry): BalanceKind {
+  return entry.recordType === 'leave' && entry.record.kind === 'vacation' ? 'vacation' : 'daysOff';
+}
