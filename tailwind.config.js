@@ -1,20 +1,6 @@
 const path = require('node:path');
-const plugin = require('tailwindcss/plugin');
 
 const colors = require('./constants/colors.json');
-
-function toChannels(hexColor) {
-  return hexColor
-    .match(/\w\w/g)
-    .map((channel) => parseInt(channel, 16))
-    .join(' ');
-}
-
-function toVariables(palette) {
-  return Object.fromEntries(
-    Object.entries(palette).map(([name, hexColor]) => [`--color-${name}`, toChannels(hexColor)])
-  );
-}
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -40,9 +26,4 @@ module.exports = {
       bold: ['Inter_700Bold'],
     },
   },
-  plugins: [
-    plugin(({ addBase }) =>
-      addBase({ ':root': toVariables(colors.light), '.dark:root': toVariables(colors.dark) })
-    ),
-  ],
 };

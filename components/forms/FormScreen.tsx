@@ -1,0 +1,92 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Field } from './Field';
+import { KeyboardLayout } from './KeyboardLayout';
+
+import { Banner, Button, Figure, type FigureProps, ScreenHeader } from '~/components/ui';
+import type { Editor } from '~/hooks/forms/useEditor';
+import { t } from '~/locales';
+
+/** Below this window height the keyboard leaves no room for both the results and a field. */
+const MIN_HEIGHT_FOR_RESULTS = 700;
+
+interface FormScreenProps extends PropsWithChildren {
+  title: string;
+  editor: Editor;
+  saveLabel: string;
+  /** The live result above Save: one or two figures. */
+  results?: FigureProps[];
+  isSaveDisabled?: boolean;
+  /** A short reason above Save, for a blocker whose details may be scrolled out of view. */
+  footerError?: string;
+  isDeletedElsewhere?: boolean;
+  deleteLabel?: string;
+  onSave(): void;
+  onDelete?(): void;
+}
+
+export function FormScreen({
+  title,
+  editor,
+  saveLabel,
+  results = [],
+  isSaveDisabled,
+  footerError,
+  isDeletedElsewhere,
+  deleteLabel = t('common.delete'),
+  onSave,
+  onDelete,
+  children,
+}: FormScreenProps): ReactElement {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height } = useWindowDimensions();
+  const hasRoomForResults = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_RESULTS;
+  const isBusy = editor.status === 'saving' || editor.status === 'saved';
+  const error = editor.status === 'failed' ? t('common.saveFailed') : footerError;
+
+  const footer = (
+    <>
+      {hasRoomForResults && results.length > 0 && (
+        <View className="flex-row items-end gap-4">
+          {results.map((result, index) => (
+            <Figure key={index} {...result} isTrailing={index > 0} />
+          ))}
+        </View>
+      )}
+      {!!error && <Field error={error} />}
+      <Button
+        label={saveLabel}
+        isBusy={isBusy}
+        disabled={isSaveDisabled && !isBusy}
+        onPress={onSave}
+      />
+    </>
+  );
+
+  return (
+    <View className="flex-1 bg-background">
+      <ScreenHeader title={title} dismissal="cancel" />
+      <KeyboardLayout footer={footer}>
+        {isDeletedElsewhere && !isBusy && (
+          <Banner
+            tone="warning"
+            title={t('common.deletedElsewhere.title')}
+            message={t('common.deletedElsewhere.message')}
+          />
+        )}
+        {children}
+        {onDelete && !isDeletedElsewhere && (
+          <Button
+            variant="destructive"
+            icon="trash-can-outline"
+            label={deleteLabel}
+            className="mt-2"
+            onPress={onDelete}
+          />
+        )}
+      </KeyboardLayout>
+    </View>
+  );
+}

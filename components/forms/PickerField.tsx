@@ -1,0 +1,106 @@
+import { type ReactElement, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Field, type FieldProps } from './Field';
+
+import { Button, Icon, Sheet, Text, Touchable } from '~/components/ui';
+import { toDayNumber } from '~/domain/dates';
+import { useColors } from '~/hooks/useColors';
+import { useFormat } from '~/hooks/useFormat';
+import { useServices } from '~/hooks/useServices';
+import { useSheet } from '~/hooks/useSheet';
+import { t } from '~/locales';
+
+export interface PickerFieldProps extends FieldProps {
+  label: string;
+  /** `YYYY-MM-DD` for a date, `hh:mm` for a time. */
+  value: string;
+  /** Marks the field when its error is shown elsewhere. */
+  isInvalid?: boolean;
+  onChange(value: string): void;
+}
+
+function PickerField({
+  mode,
+  label,
+  value,
+  hint,
+  error,
+  isInvalid,
+  onChange,
+}: PickerFieldProps & { mode: 'date' | 'time' }): ReactElement {
+  const { presentation, Picker } = useServices().datePicker;
+  const { locale, formatWeekdayDate, formatTime } = useFormat();
+  const { accent } = useColors();
+  const sheet = useSheet();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const text = mode === 'date' ? formatWeekdayDate(toDayNumber(value)) : formatTime(value);
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    if (presentation === 'inline') {
+      sheet.open();
+    } else {
+      setIsDialogOpen(true);
+    }
+  }
+
+  function handleChange(nextValue: string): void {
+    setIsDialogOpen(false);
+    onChange(nextValue);
+  }
+
+  const picker = (
+    <Picker
+      mode={mode}
+      label={label}
+      value={value}
+      locale={locale}
+      accentColor={accent}
+      onChange={handleChange}
+      onDismiss={() => setIsDialogOpen(false)}
+    />
+  );
+
+  return (
+    <>
+      <Field hint={hint} error={error}>
+        <Touchable
+          aria-label={`${label}, ${text}`}
+          onPress={openPicker}
+          className={twMerge(
+            'gap-1 rounded-2xl border bg-surface px-[15px] py-3.5',
+            error || isInvalid ? 'border-negative' : 'border-transparent'
+          )}>
+          <View className="flex-row items-center gap-2">
+            <Text variant="caption" color="muted" className="shrink grow font-semibold">
+              {label}
+            </Text>
+            <Icon
+              name={mode === 'date' ? 'calendar-outline' : 'clock-outline'}
+              size={18}
+              color="muted"
+            />
+          </View>
+          <Text variant="heading">{text}</Text>
+        </Touchable>
+      </Field>
+      {isDialogOpen && picker}
+      {presentation === 'inline' && (
+        <Sheet controller={sheet} title={label}>
+          <View className="items-center">{picker}</View>
+          <Button label={t('common.done')} onPress={() => sheet.close()} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function DateField(props: PickerFieldProps): ReactElement {
+  return <PickerField mode="date" {...props} />;
+}
+
+export function TimeField(props: PickerFieldProps): ReactElement {
+  return <PickerField mode="time" {...props} />;
+}

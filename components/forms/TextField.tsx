@@ -1,0 +1,64 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { Field, type FieldProps } from './Field';
+
+import { Icon, type IconName } from '~/components/ui';
+import { useColors } from '~/hooks/useColors';
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, 'onChange' | 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  icon?: IconName;
+  trailing?: ReactNode;
+  inputRef?: Ref<TextInput>;
+  onChange(value: string): void;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  trailing,
+  inputRef,
+  onChange,
+  className,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View
+        className={twMerge(
+          'flex-row items-center gap-2.5 rounded-xl border border-border pl-3.5 pr-1',
+          isFocused && 'border-accent',
+          !!error && 'border-negative'
+        )}>
+        {icon && <Icon name={icon} size={20} color="muted" />}
+        <TextInput
+          ref={inputRef}
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          onChangeText={onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          className={twMerge(
+            'min-w-0 flex-1 py-3 pl-0 pr-2 font-normal text-[16px] text-text outline-none',
+            inputProps.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-[50px]',
+            className
+          )}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

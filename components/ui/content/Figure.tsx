@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '~/components/ui/base/Text';
+import { LIMITED_FONT_SCALE, type TextColor } from '~/constants/theme';
+
+export interface FigureProps {
+  label: string;
+  value: string;
+  color?: TextColor;
+}
+
+const MAX_FULL_SIZE_LENGTH = 7;
+
+/** A labelled figure that screen readers announce as one element. */
+export function Figure({
+  label,
+  value,
+  color,
+  isTrailing,
+}: FigureProps & { isTrailing?: boolean }): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      className={isTrailing ? 'ml-auto shrink items-end' : 'shrink'}>
+      <Text
+        variant="caption"
+        color="muted"
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        className="font-semibold">
+        {label}
+      </Text>
+      <Text
+        variant="figure"
+        color={color}
+        className={value.length > MAX_FULL_SIZE_LENGTH ? 'text-[22px] leading-[36px]' : undefined}>
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconTile } from './IconTile';
+
+import type { IconName } from '~/components/ui/base/Icon';
+import { Text } from '~/components/ui/base/Text';
+import type { TextColor, Tone } from '~/constants/theme';
+
+export interface RowContentProps {
+  label: string;
+  caption?: string;
+  icon?: IconName;
+  tone?: Tone;
+  labelColor?: TextColor;
+  /** Truncates the label and the caption, for rows that show a user's long text. */
+  maxLineCount?: number;
+}
+
+export function RowContent({
+  label,
+  caption,
+  icon,
+  tone,
+  labelColor,
+  maxLineCount,
+}: RowContentProps): ReactElement {
+  return (
+    <>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View className="flex-1">
+        <Text variant="row" color={labelColor} numberOfLines={maxLineCount}>
+          {label}
+        </Text>
+        {!!caption && (
+          <Text variant="caption" color="muted" numberOfLines={maxLineCount}>
+            {caption}
+          </Text>
+        )}
+      </View>
+    </>
+  );
+}

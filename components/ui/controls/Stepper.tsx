@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from './IconButton';
+
+import { Text } from '~/components/ui/base/Text';
+import { useServices } from '~/hooks/useServices';
+import { t } from '~/locales';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange(value: number): void;
+}
+
+/** A ListGroup row that changes an integer by one. */
+export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
+  const { haptics } = useServices();
+  function changeBy(difference: number): void {
+    haptics.signalSelection();
+    onChange(value + difference);
+  }
+  return (
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-2.5">
+      <Text variant="row" className="shrink">
+        {label}
+      </Text>
+      <View className="ml-auto flex-row items-center">
+        <IconButton
+          icon="minus"
+          variant="background"
+          label={t('common.decrease', { label })}
+          disabled={value <= min}
+          onPress={() => changeBy(-1)}
+        />
+        <Text variant="heading" isTabular aria-live="polite" className="min-w-8 px-1 text-center">
+          {value}
+        </Text>
+        <IconButton
+          icon="plus"
+          variant="background"
+          label={t('common.increase', { label })}
+          disabled={value >= max}
+          onPress={() => changeBy(1)}
+        />
+      </View>
+    </View>
+  );
+}

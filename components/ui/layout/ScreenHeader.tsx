@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '~/components/ui/base/Icon';
+import { Text } from '~/components/ui/base/Text';
+import { Touchable } from '~/components/ui/base/Touchable';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
+import { useGoBack } from '~/hooks/useGoBack';
+import { t } from '~/locales';
+
+interface ScreenHeaderProps {
+  title?: string;
+  /** Editors are cancelled; other screens go back. */
+  dismissal?: 'back' | 'cancel';
+}
+
+export function ScreenHeader({ title, dismissal = 'back' }: ScreenHeaderProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const goBack = useGoBack();
+  return (
+    <View className="bg-background" style={{ paddingTop: top }}>
+      <View className="min-h-14 flex-row items-center px-3">
+        <View className="w-[76px] items-start">
+          {dismissal === 'cancel' ? (
+            <Touchable onPress={goBack} className="pl-3">
+              <Text
+                variant="row"
+                color="accent"
+                maxFontSizeMultiplier={1.2}
+                className="text-[16px] leading-[22px]">
+                {t('common.cancel')}
+              </Text>
+            </Touchable>
+          ) : (
+            <Touchable aria-label={t('common.back')} onPress={goBack} className="items-center">
+              <Icon name="arrow-left" size={24} />
+            </Touchable>
+          )}
+        </View>
+        {!!title && (
+          <Text
+            role="heading"
+            variant="strong"
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            className="mr-[76px] flex-1 text-center font-bold text-[17px] leading-[22px]">
+            {title}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import type { DatePicker } from '~/services/interaction/datePicker';
+
+const INPUT_STYLE = {
+  width: '100%',
+  padding: 16,
+  borderRadius: 12,
+  background: 'rgb(var(--color-surface))',
+  color: 'rgb(var(--color-text))',
+  font: '18px Inter_500Medium',
+};
+
+export const browserDatePicker: DatePicker = {
+  presentation: 'inline',
+  Picker: ({ mode, value, onChange }) => (
+    <input
+      type={mode}
+      aria-label="Picker value"
+      min={mode === 'date' ? '2000-01-01' : undefined}
+      max={mode === 'date' ? '2099-12-31' : undefined}
+      required
+      defaultValue={value}
+      style={INPUT_STYLE}
+      onChange={({ target }) => target.validity.valid && onChange(target.value)}
+    />
+  ),
+};

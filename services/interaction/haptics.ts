@@ -1,0 +1,4 @@
+export interface Haptics {
+  signalSelection(): void;
+  signalSuccess(): void;
+}
