@@ -1,7 +1,8 @@
 import sumBy from 'lodash/sumBy';
 
-import { type DayRange, getDayCount } from '~/domain/dates';
+import { type DayNumber, type DayRange, getDayCount } from '~/domain/dates';
 import {
+  type BalanceKind,
   type DatedBalance,
   findNegativeClose,
   findOverlaps,
@@ -11,28 +12,35 @@ import {
   type Overlap,
   type RangeEntry,
 } from '~/domain/ledger';
-import { type DifferingStatus, findUnresolvedCheck } from '~/domain/payslip/status';
+import { BALANCE_KINDS, findLastClosedDay } from '~/domain/payslip/comparison';
+import { findUnresolvedCheck } from '~/domain/payslip/status';
 
-/** Whatever makes the balances unreliable or needs a decision. Null or empty when it does not apply. */
+/** Whatever makes the balances unreliable. A field is null or empty when it does not apply. */
 export interface Attention {
   overlaps: Overlap[];
   gaps: DayRange[];
   unloggedDayCount: number;
-  negativeDaysOffClose: DatedBalance | null;
-  negativeVacationClose: DatedBalance | null;
+  /** For each balance, the first close from today on at which it is below zero. */
+  negativeCloses: (DatedBalance & { kind: BalanceKind })[];
   tripWithoutLeave: RangeEntry | null;
-  unresolvedCheck: DifferingStatus | null;
+  /** The close of an unresolved payslip check, except the last close, which Home always shows. */
+  differingCloseDay: DayNumber | null;
 }
 
 export function getAttention(ledger: Ledger): Attention {
   const gaps = listUnloggedGaps(ledger);
+  const lastTrip = findTripWithoutLeave(ledger);
+  const differingCloseDay = findUnresolvedCheck(ledger)?.closeDay ?? null;
   return {
     overlaps: findOverlaps(ledger.entries),
     gaps,
     unloggedDayCount: sumBy(gaps, getDayCount),
-    negativeDaysOffClose: findNegativeClose(ledger, 'daysOff'),
-    negativeVacationClose: findNegativeClose(ledger, 'vacation'),
-    tripWithoutLeave: findTripWithoutLeave(ledger),
-    unresolvedCheck: findUnresolvedCheck(ledger),
+    negativeCloses: BALANCE_KINDS.flatMap((kind) => {
+      const close = findNegativeClose(ledger, kind);
+      return close ? [{ ...close, kind }] : [];
+    }),
+    // After the trip has ended, the missing leave is among `gaps`.
+    tripWithoutLeave: lastTrip && lastTrip.endDay >= ledger.today ? lastTrip : null,
+    differingCloseDay: differingCloseDay === findLastClosedDay(ledger) ? null : differingCloseDay,
   };
 }

@@ -1,11 +1,13 @@
 import { type DayRange, getRecordRange, toRecordDates } from '~/domain/dates';
 import { listRangeEntries, type RangeEntry } from '~/domain/ledger';
-import type { Account, RecordChange } from '~/types/records';
+import type { Account, Activity, Leave, RecordChange } from '~/types/records';
 
 /** A record that gives days a type. No two of them may share a day. */
 export type DayEntry = RecordChange<'trip' | 'leave' | 'activity'>;
 
 export type TripEntry = RecordChange<'trip'>;
+
+export type EntryKind = 'trip' | Leave['kind'] | Activity['kind'];
 
 /** Lists the account's trips, leave and activities in ascending `startDate` order. */
 export function listDayEntries(account: Account): DayEntry[] {
@@ -23,6 +25,10 @@ export function getEntryRange(entry: DayEntry): DayRange {
 /** Returns a copy of `entry` with the dates of `range`. */
 export function setEntryRange<Entry extends DayEntry>(entry: Entry, range: DayRange): Entry {
   return { ...entry, record: { ...entry.record, ...toRecordDates(range) } };
+}
+
+export function getEntryKind(entry: DayEntry): EntryKind {
+  return isTrip(entry) ? 'trip' : entry.record.kind;
 }
 
 export function isTrip(entry: DayEntry): entry is TripEntry {
