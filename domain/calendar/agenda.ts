@@ -21,7 +21,6 @@ import {
 } from '~/domain/ledger';
 import type { Adjustment, CalendarEvent, CashOut } from '~/types/records';
 
-
 /** A balance at the end of an item's last day. */
 export interface ItemBalance {
   kind: BalanceKind;

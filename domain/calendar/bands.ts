@@ -1,17 +1,11 @@
 import sortBy from 'lodash/sortBy';
 
 import { getDayCount, intersectRanges, type DayRange } from '~/domain/dates';
-import {
-  listSegments,
-  listUnloggedGaps,
-  type DaySegment,
-  type DayType,
-  type Ledger,
-} from '~/domain/ledger';
-import type { Activity } from '~/types/records';
+import { listSegments, listUnloggedGaps, type DaySegment, type Ledger } from '~/domain/ledger';
+import type { Activity, Leave } from '~/types/records';
 
-/** A day type, with an activity replaced by its kind. */
-export type DayKind = Exclude<DayType, 'activity'> | Activity['kind'];
+/** A day type, with a leave or an activity named by its `kind`. */
+export type DayKind = 'onBoard' | 'travel' | Leave['kind'] | Activity['kind'];
 
 export type BandKind = DayKind | 'unlogged';
 
@@ -28,7 +22,7 @@ export interface BandTotal {
 const TOTAL_ORDER: BandKind[] = [
   'onBoard',
   'travel',
-  'homeLeave',
+  'home',
   'vacation',
   'training',
   'sick',
@@ -38,7 +32,10 @@ const TOTAL_ORDER: BandKind[] = [
 ];
 
 export function getDayKind({ dayType, entry }: DaySegment): DayKind {
-  return entry.recordType === 'activity' ? entry.record.kind : (dayType as DayKind);
+  if (entry.recordType !== 'trip') {
+    return entry.record.kind;
+  }
+  return dayType === 'travel' ? 'travel' : 'onBoard';
 }
 
 /** Returns the classified days and the unlogged gaps within `range`, oldest first. */

@@ -14,7 +14,6 @@ import {
   type RangeEntry,
 } from '~/domain/ledger';
 
-
 export interface DayBalance {
   /** The balance at the end of the day. */
   amount: Amount;

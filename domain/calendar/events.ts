@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { toRecordDates, type DayRange } from '~/domain/dates';
 import { checkDateRange, dateSchema, noteSchema, titleSchema } from '~/domain/input';
+import { DEFAULT_REMINDER_TIME } from '~/domain/reminders';
 import type { CalendarEvent } from '~/types/records';
 
 /** At the time, then 1 hour, 1 day and 1 week before. */
@@ -24,6 +25,12 @@ export const eventFormSchema = z
 
 export type EventFormValues = z.input<typeof eventFormSchema>;
 export type EventFields = z.output<typeof eventFormSchema>;
+
+export function toEventFormValues(event: EventFields): EventFormValues {
+  const { title, startDate, endDate, allDay, reminderOffsetMin, note } = event;
+  const time = event.time ?? DEFAULT_REMINDER_TIME;
+  return { title, startDate, endDate, allDay, time, reminderOffsetMin, note };
+}
 
 /** Returns the presets plus `storedOffsetMin`, which may be any whole number, in ascending order. */
 export function listReminderOffsets(storedOffsetMin: number | null): number[] {

@@ -1,4 +1,3 @@
-
 import { clipBands, listBands, sumBands, type Band, type BandKind, type BandTotal } from './bands';
 import { listEvents } from './events';
 import { listHolidays, type Holiday } from './holiday';

@@ -10,7 +10,6 @@ import {
 import type { DayRange } from '~/domain/dates';
 import type { Ledger } from '~/domain/ledger';
 
-
 export interface MonthOverview {
   month: MonthNumber;
   monthRange: DayRange;

@@ -6,7 +6,6 @@ import { COUNTRY_LOADERS, DATA_VERSION } from '~/assets/holidays';
 import type { Holiday } from '~/domain/calendar/holiday';
 import type { Profile } from '~/types/records';
 
-
 export type HolidayArea = Pick<Profile, 'countryCode' | 'regionCode'>;
 
 /** The holiday data that ships with the app. */

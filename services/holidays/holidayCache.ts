@@ -6,7 +6,6 @@ import type { Holiday } from '~/domain/calendar/holiday';
 import type { Clock } from '~/services/clock';
 import type { KeyValueStorage } from '~/services/store/keyValueStorage';
 
-
 const holidayCacheSchema = z.object({
   countryCode: z.string(),
   regionCode: z.string().nullable(),

@@ -18,12 +18,15 @@ interface SheetProps extends PropsWithChildren {
   title: string;
   /** False when the children bring their own virtualised list. */
   isScrollable?: boolean;
+  /** Called however the sheet was closed. */
+  onClose?(): void;
 }
 
 export function Sheet({
   controller: { sheetRef, handleClose, close },
   title,
   isScrollable = true,
+  onClose,
   children,
 }: SheetProps): ReactElement {
   const colors = useColors();
@@ -36,7 +39,10 @@ export function Sheet({
       drawUnderStatusBar={false}
       defaultOverlayOpacity={0.5}
       backdropProps={{ accessible: false, focusable: false }}
-      onClose={handleClose}
+      onClose={() => {
+        onClose?.();
+        handleClose();
+      }}
       indicatorStyle={{ backgroundColor: colors.border, width: 40, height: 5, marginTop: 8 }}
       containerStyle={{
         backgroundColor: colors.background,

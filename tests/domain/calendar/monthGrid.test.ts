@@ -44,7 +44,7 @@ describe('buildMonthGrid', () => {
 
     expect(formatBands(weeks[2])).toEqual([
       'unlogged 2027-03-15/2027-03-16',
-      'homeLeave 2027-03-17/2027-03-19',
+      'home 2027-03-17/2027-03-19',
     ]);
   });
 
@@ -90,7 +90,7 @@ describe('buildYearOverview', () => {
   it('totals only the days of the year', () => {
     expect(overview.totals).toEqual([
       { kind: 'onBoard', dayCount: 10 },
-      { kind: 'homeLeave', dayCount: 59 },
+      { kind: 'home', dayCount: 59 },
     ]);
   });
 

@@ -4,7 +4,10 @@ import { findCountry, listCountries, listRegions } from '~/services/holidays/cou
 function listHolidays(areaCode, datePrefix) {
   const [countryCode, subdivision] = areaCode.split('-');
   return holidayBundle
-    .listHolidays({ countryCode, regionCode: subdivision ? areaCode : null }, parseInt(datePrefix))
+    .listHolidays(
+      { countryCode, regionCode: subdivision ? areaCode : null },
+      parseInt(datePrefix, 10)
+    )
     .filter((holiday) => holiday.date.startsWith(datePrefix));
 }
 

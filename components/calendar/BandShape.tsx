@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+
+import { ENTRY_STYLES } from '~/constants/entryStyles';
+import { TINT_CLASSES } from '~/constants/theme';
+import type { Band } from '~/domain/calendar/bands';
+import { DAYS_PER_WEEK } from '~/domain/calendar/months';
+import type { DayRange } from '~/domain/dates';
+
+interface BandShapeProps {
+  band: Band;
+  week: DayRange;
+  /** The vertical position, margins and corner radius. */
+  style: ViewStyle;
+}
+
+/** Positions a view across the columns of `range`, in a parent that is one week wide. */
+export function getColumnStyle(range: DayRange, week: DayRange): ViewStyle {
+  return {
+    position: 'absolute',
+    left: `${((range.startDay - week.startDay) / DAYS_PER_WEEK) * 100}%`,
+    right: `${((week.endDay - range.endDay) / DAYS_PER_WEEK) * 100}%`,
+  };
+}
+
+export function BandShape({ band, week, style }: BandShapeProps): ReactElement {
+  const className =
+    band.kind === 'unlogged'
+      ? 'border border-dashed border-warning/60'
+      : TINT_CLASSES[ENTRY_STYLES[band.kind].tone];
+  return <View className={className} style={[getColumnStyle(band, week), style]} />;
+}

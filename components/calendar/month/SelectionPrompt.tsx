@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { IconButton, Text } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
+import { getDayCount, type DayRange } from '~/domain/dates';
+import type { DaySelection } from '~/hooks/calendar/useDaySelection';
+import { useFormat } from '~/hooks/useFormat';
+import { t } from '~/locales';
+import type { Formatter } from '~/services/locale/formatter';
+
+export function describeSelectedRange(range: DayRange, format: Formatter): string {
+  return t('calendar.selection.summary', {
+    range: format.formatDayRange(range),
+    days: t('common.days', { count: getDayCount(range) }),
+  });
+}
+
+function getPrompt({ range, expectedTap }: DaySelection, format: Formatter): string {
+  if (range === null) {
+    return t('calendar.selection.first');
+  }
+  return expectedTap === 'last'
+    ? t('calendar.selection.last', { date: format.formatDate(range.startDay) })
+    : describeSelectedRange(range, format);
+}
+
+/** Its height is fixed, so that the grid does not move under the finger during a drag. */
+export function SelectionPrompt({ selection }: { selection: DaySelection }): ReactElement {
+  const format = useFormat();
+  return (
+    <View className="h-11 flex-1 flex-row items-center rounded-full bg-accent-tint pl-4">
+      <Text
+        role="status"
+        aria-live="polite"
+        variant="label"
+        color="accent"
+        numberOfLines={2}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        className="flex-1 leading-[16px]">
+        {getPrompt(selection, format)}
+      </Text>
+      <IconButton
+        icon="close"
+        variant="plain"
+        label={t('calendar.selection.cancel')}
+        onPress={selection.clearSelection}
+      />
+    </View>
+  );
+}

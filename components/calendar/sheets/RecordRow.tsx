@@ -1,0 +1,79 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { joinDetails, type ItemDescription } from '~/components/calendar/agenda/describeAgendaItem';
+import { Icon, IconButton, ListRow } from '~/components/ui';
+import { createDeletion } from '~/domain/recordChanges';
+import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
+import type { SheetController } from '~/hooks/useSheet';
+import { useSnackbar } from '~/hooks/useSnackbar';
+import { t } from '~/locales';
+import type { RecordByType } from '~/types/records';
+
+const ROUTE_DIRECTORIES = {
+  trip: 'trips',
+  leave: 'leaves',
+  activity: 'activities',
+  event: 'events',
+  cashOut: 'cash-outs',
+  adjustment: 'adjustments',
+};
+
+type EditableType = keyof typeof ROUTE_DIRECTORIES;
+
+interface RecordRowProps extends ItemDescription {
+  sheet: SheetController;
+  recordType: EditableType;
+  record: RecordByType[EditableType];
+}
+
+/** A row of the Day sheet that opens the record's editor, with a button that deletes it. */
+export function RecordRow({
+  sheet,
+  recordType,
+  record,
+  details,
+  ...description
+}: RecordRowProps): ReactElement {
+  const router = useRouter();
+  const saveWithUndo = useSaveWithUndo();
+  const showSnackbar = useSnackbar();
+  const name = description.label;
+  const caption = joinDetails([...details, 'note' in record && record.note]);
+
+  async function deleteRecord(): Promise<void> {
+    try {
+      await saveWithUndo(
+        [createDeletion(recordType, record)],
+        t(`calendar.day.deleted.${recordType}`)
+      );
+    } catch {
+      showSnackbar({ message: t('calendar.day.deleteFailed') });
+    }
+  }
+
+  return (
+    <View className="-mr-2.5 flex-row items-center">
+      <View className="flex-1">
+        <ListRow
+          {...description}
+          caption={caption}
+          maxLineCount={3}
+          trailing={<Icon name="pencil-outline" size={20} color="muted" />}
+          aria-label={`${t('calendar.day.edit', { name })}, ${caption}`}
+          onPress={() =>
+            sheet.close(() => router.push(`/${ROUTE_DIRECTORIES[recordType]}/${record.id}/edit`))
+          }
+        />
+      </View>
+      {/* The sheet would cover the snackbar that offers Undo. */}
+      <IconButton
+        icon="trash-can-outline"
+        variant="muted"
+        label={t('calendar.day.delete', { name })}
+        onPress={() => sheet.close(deleteRecord)}
+      />
+    </View>
+  );
+}
