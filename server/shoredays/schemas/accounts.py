@@ -10,7 +10,15 @@ from shoredays.schemas.fields import ApiModel, StorableText
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # Mail software decodes `=?…?=` in a header, which would change the recipient.
+    if "=?" in email:
+        raise ValueError("must not contain an RFC 2047 encoded word")
+    return email.lower()
+
+
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 NewPassword = Annotated[
     str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH), StorableText
 ]

@@ -11,6 +11,7 @@ from uuid import UUID
 from pydantic import (
     AfterValidator,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     PlainSerializer,
     PlainValidator,
@@ -57,9 +58,9 @@ class FieldError(ValueError):
         self.reason = reason
 
 
-def parse_record_id(value: object) -> UUID:
+def validate_record_id(value: object) -> str:
     if isinstance(value, str) and UUID_PATTERN.fullmatch(value):
-        return UUID(value)
+        return value
     raise FieldError(RefusalReason.INVALID_ID, "expected a lower-case UUID")
 
 
@@ -79,6 +80,11 @@ def parse_timestamp(value: object) -> datetime:
     raise FieldError(
         RefusalReason.INVALID_TIMESTAMP, "expected an ISO 8601 timestamp from 1970 to 2999"
     )
+
+
+def parse_cursor(value: object) -> datetime:
+    """Accept the `since` text of a request and the `datetime` that a reply is built from."""
+    return value if isinstance(value, datetime) else parse_timestamp(value)
 
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
@@ -120,12 +126,12 @@ StorableText = AfterValidator(reject_unstorable_characters)
 
 RecordId = Annotated[
     UUID,
-    PlainValidator(parse_record_id),
+    BeforeValidator(validate_record_id),
     WithJsonSchema({"type": "string", "format": "uuid", "pattern": UUID_PATTERN.pattern}),
 ]
 IsoDate = Annotated[
     date,
-    PlainValidator(parse_date),
+    BeforeValidator(parse_date),
     WithJsonSchema({"type": "string", "format": "date", "pattern": DATE_PATTERN.pattern}),
 ]
 Timestamp = Annotated[
@@ -137,7 +143,7 @@ Timestamp = Annotated[
 ]
 Cursor = Annotated[
     datetime,
-    PlainValidator(parse_timestamp),
+    PlainValidator(parse_cursor),
     PlainSerializer(format_cursor, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
