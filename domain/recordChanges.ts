@@ -51,8 +51,9 @@ export function invertChanges(account: Account, changes: RecordChange[]): Record
 export function createDeletion<T extends ListRecordType>(
   recordType: T,
   record: RecordDraft<T>
-): RecordChange {
-  return { recordType, record: { ...record, deleted: true } } as RecordChange;
+): RecordChange;
+export function createDeletion(recordType: ListRecordType, record: ListRecord): RecordChange {
+  return { recordType, record: { ...record, deleted: true } } as ListChange;
 }
 
 function indexById(account: Account, recordType: ListRecordType): Map<string, ListRecord> {

@@ -129,5 +129,6 @@ function describeIssue({ path, message }: z.core.$ZodIssue, content: unknown): s
     return message;
   }
   const value = JSON.stringify(get(content, path)) ?? 'missing';
-  return `${z.core.toDotPath(path)} is ${truncate(value, { length: 60 })}: ${message}`;
+  const cause = message === 'dateInvalid' ? 'expected a date as YYYY-MM-DD' : message;
+  return `${z.core.toDotPath(path)} is ${truncate(value, { length: 60 })}: ${cause}`;
 }

@@ -20,7 +20,19 @@ export function createRows(changes: readonly BalanceChange[], today: DayNumber):
     .sort(compareChanges)
     .map((change) => {
       totals[change.balance] += change.amount;
-      return { ...change, runningBalance: totals[change.balance], isPlanned: change.day > today };
+      // Without a JIT, listing the fields is several times faster and smaller than a spread.
+      return {
+        day: change.day,
+        balance: change.balance,
+        amount: change.amount,
+        reason: change.reason,
+        note: change.note,
+        sourceType: change.sourceType,
+        sourceId: change.sourceId,
+        run: change.run,
+        runningBalance: totals[change.balance],
+        isPlanned: change.day > today,
+      };
     });
 }
 

@@ -1,7 +1,6 @@
 import { ONE_DAY, type Amount } from '~/domain/amounts';
 import { getDayCount, type DayNumber } from '~/domain/dates';
 import type { DaySegment } from '~/domain/ledger/days/segments';
-import { findFirstIndex } from '~/domain/ledger/ordering';
 import { getPayRules, type PaySchedule } from '~/domain/ledger/schedule/payRules';
 import type { BalanceChange, BalanceKind, RowReason } from '~/domain/ledger/types';
 import type { Activity } from '~/types/records';
@@ -17,6 +16,10 @@ export function createRunChanges(
   runEndDays: RunEndDays
 ): BalanceChange[] {
   const changes: BalanceChange[] = [];
+  const getRunEndDay = {
+    daysOff: createDayCursor(runEndDays.daysOff),
+    vacation: createDayCursor(runEndDays.vacation),
+  };
   for (const segment of segments) {
     const effect = getEffect(segment);
     if (effect === 'neutral') {
@@ -25,7 +28,7 @@ export function createRunChanges(
     const balance = segment.dayType === 'vacation' ? 'vacation' : 'daysOff';
     let startDay = Math.max(segment.startDay, openingDay + 1);
     while (startDay <= segment.endDay) {
-      const endDay = Math.min(segment.endDay, getFirstDayFrom(runEndDays[balance], startDay));
+      const endDay = Math.min(segment.endDay, getRunEndDay[balance](startDay));
       const run = { startDay, endDay, amountPerDay: getAmountPerDay(effect, schedule, startDay) };
       changes.push({
         day: endDay,
@@ -69,6 +72,13 @@ function getAmountPerDay(effect: 'earns' | 'uses', schedule: PaySchedule, day: D
   return effect === 'earns' ? getPayRules(schedule, day).accrualRate : -ONE_DAY;
 }
 
-function getFirstDayFrom(sortedDays: readonly DayNumber[], startDay: DayNumber): DayNumber {
-  return sortedDays[findFirstIndex(sortedDays, (day) => day >= startDay)] ?? Infinity;
+/** Returns a function that gives the first of `sortedDays` from `startDay`, which must not decrease. */
+function createDayCursor(sortedDays: readonly DayNumber[]): (startDay: DayNumber) => DayNumber {
+  let index = 0;
+  return (startDay) => {
+    while (index < sortedDays.length && sortedDays[index]! < startDay) {
+      index += 1;
+    }
+    return sortedDays[index] ?? Infinity;
+  };
 }

@@ -1,0 +1,45 @@
+import type { DayNumber, DayRange } from './dates';
+import { findSegment, listSegments, type DaySegment, type Ledger, type RangeEntry } from './ledger';
+
+/** Where the user is in the rota today. */
+export interface RotaStatus {
+  /** Today's segment, or null when today is unlogged. */
+  segment: DaySegment | null;
+  /** The trip, or the consecutive logged days ashore, that today belongs to. */
+  phase: (DayRange & { segments: DaySegment[] }) | null;
+  /** The trip in progress, or else the next one. */
+  trip: RangeEntry | null;
+}
+
+export function getRotaStatus({ segments, today }: Ledger): RotaStatus {
+  const segment = findSegment(segments, today);
+  const range = segment && getPhaseRange(segments, segment);
+  return {
+    segment,
+    phase: range && { ...range, segments: listSegments(segments, range) },
+    trip: findTripFrom(segments, today),
+  };
+}
+
+function findTripFrom(segments: readonly DaySegment[], startDay: DayNumber): RangeEntry | null {
+  return listSegments(segments, { startDay, endDay: Infinity }).find(isTripSegment)?.entry ?? null;
+}
+
+function getPhaseRange(segments: readonly DaySegment[], segment: DaySegment): DayRange {
+  if (isTripSegment(segment)) {
+    return { startDay: segment.entry.startDay, endDay: segment.entry.endDay };
+  }
+  const findOutermost = (inner: DaySegment, direction: 'before' | 'after'): DaySegment => {
+    const adjacentDay = direction === 'before' ? inner.startDay - 1 : inner.endDay + 1;
+    const adjacent = findSegment(segments, adjacentDay);
+    return adjacent && !isTripSegment(adjacent) ? findOutermost(adjacent, direction) : inner;
+  };
+  return {
+    startDay: findOutermost(segment, 'before').startDay,
+    endDay: findOutermost(segment, 'after').endDay,
+  };
+}
+
+function isTripSegment(segment: DaySegment): boolean {
+  return segment.entry.recordType === 'trip';
+}
