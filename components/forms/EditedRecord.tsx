@@ -19,7 +19,6 @@ export function EditedRecord<Item extends { id: string }>({
   children,
 }: EditedRecordProps<Item>): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const goBack = useGoBack();
   const currentRecord = records.find((record) => record.id === id);
   const [lastRecord, setLastRecord] = useState(currentRecord);
   if (currentRecord && currentRecord !== lastRecord) {
@@ -27,9 +26,11 @@ export function EditedRecord<Item extends { id: string }>({
   }
 
   const record = currentRecord ?? lastRecord;
-  if (record) {
-    return children(record, !currentRecord);
-  }
+  return record ? children(record, !currentRecord) : <MissingRecord />;
+}
+
+export function MissingRecord(): ReactElement {
+  const goBack = useGoBack();
   return (
     <MessageScreen
       icon="file-remove-outline"

@@ -1,5 +1,5 @@
 export { DateRangeField } from './DateRangeField';
-export { EditedRecord } from './EditedRecord';
+export { EditedRecord, MissingRecord } from './EditedRecord';
 export { Field } from './Field';
 export { FormScreen } from './FormScreen';
 export { KeyboardLayout } from './KeyboardLayout';

@@ -13,6 +13,8 @@ export type InputErrorCode =
   | 'accrualRateOutOfRange'
   | 'periodDaysOutOfRange'
   | 'closeDayOutOfRange'
+  | 'patternDaysOutOfRange'
+  | 'payslipFigureRequired'
   | 'dateInvalid'
   | 'dateOutOfRange'
   | 'endBeforeStart'
