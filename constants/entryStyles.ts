@@ -26,3 +26,9 @@ export const ENTRY_STYLES = {
   holiday: { icon: 'star', tone: 'negative' },
   unlogged: { icon: 'calendar-question', tone: 'warning' },
 } as const satisfies Record<string, EntryStyle>;
+
+/** The icon and colour of each balance. */
+export const BALANCE_STYLES = {
+  daysOff: { icon: 'home-heart', tone: 'home' },
+  vacation: ENTRY_STYLES.vacation,
+} as const satisfies Record<string, EntryStyle>;

@@ -30,6 +30,11 @@ export function roundAmount(amount: Amount, decimalCount: number): Amount {
   return removeNegativeZero(Math.sign(amount) * Math.round(Math.abs(amount) / step) * step);
 }
 
+/** Returns whether the amount still has a minus sign once it is rounded for display. */
+export function isDisplayedNegative(amount: Amount): boolean {
+  return roundAmount(amount, DISPLAY_DECIMAL_COUNT) < 0;
+}
+
 function removeNegativeZero(amount: Amount): Amount {
   return amount === 0 ? 0 : amount;
 }

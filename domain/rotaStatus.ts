@@ -1,12 +1,17 @@
 import type { DayNumber, DayRange } from './dates';
 import { findSegment, listSegments, type DaySegment, type Ledger, type RangeEntry } from './ledger';
 
+/** A trip, or consecutive logged days ashore. */
+export interface RotaPhase extends DayRange {
+  segments: DaySegment[];
+}
+
 /** Where the user is in the rota today. */
 export interface RotaStatus {
   /** Today's segment, or null when today is unlogged. */
   segment: DaySegment | null;
-  /** The trip, or the consecutive logged days ashore, that today belongs to. */
-  phase: (DayRange & { segments: DaySegment[] }) | null;
+  /** The phase that contains today, or null when today is unlogged. */
+  phase: RotaPhase | null;
   /** The trip in progress, or else the next one. */
   trip: RangeEntry | null;
 }

@@ -1,7 +1,7 @@
 import { toDecimalString } from '~/domain/amounts';
 import { toIsoDate } from '~/domain/dates';
 import { getBalance, getSafeCashOut, type Ledger, type LedgerRow } from '~/domain/ledger';
-import text from '~/locales/en/ledger.json';
+import { getRowReason } from '~/locales/ledgerText';
 
 interface ReportRow extends Pick<LedgerRow, 'balance' | 'sourceType' | 'sourceId'> {
   date: string;
@@ -29,7 +29,7 @@ export function createLedgerReport(ledger: Ledger): LedgerReport {
       date: toIsoDate(row.day),
       balance: row.balance,
       amount: toDecimalString(row.amount),
-      reason: row.reason === 'adjustment' ? row.note : text.reasons[row.reason],
+      reason: getRowReason(row),
       sourceType: row.sourceType,
       sourceId: row.sourceId,
       runningBalance: toDecimalString(row.runningBalance),

@@ -24,9 +24,15 @@ export function getOpeningEffect(ledger: Ledger, range: DayRange): OpeningEffect
 /**
  * Returns the runs of counted days without a trip, leave or activity: from the opening payslip or
  * else the first logged day, through today or the last logged day, whichever is later.
+ * With `withinRange`, the gaps are clipped to it.
  */
-export function listUnloggedGaps({ account, openingDay, segments, today }: Ledger): DayRange[] {
-  const startDay = account.profile.openingFromPayslip ? openingDay + 1 : segments[0]?.startDay;
+export function listUnloggedGaps(
+  { account, openingDay, segments, today }: Ledger,
+  withinRange: DayRange = { startDay: -Infinity, endDay: Infinity }
+): DayRange[] {
+  const firstLoggedDay = segments[0]?.startDay ?? Infinity;
+  const startDay = account.profile.openingFromPayslip ? openingDay + 1 : firstLoggedDay;
   const endDay = Math.max(today, segments[segments.length - 1]?.endDay ?? today);
-  return startDay === undefined ? [] : listGaps(segments, { startDay, endDay });
+  const range = intersectRanges({ startDay, endDay }, withinRange);
+  return range ? listGaps(segments, range) : [];
 }

@@ -4,6 +4,7 @@ export * from './countedDays';
 export * from './days/entries';
 export * from './days/segments';
 export * from './periods';
+export * from './rows/listItems';
 export * from './safeCashOut';
 export * from './schedule/closes';
 export * from './schedule/payRules';

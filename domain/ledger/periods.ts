@@ -37,7 +37,7 @@ export function listPeriods(ledger: Ledger): DayRange[] {
   return periods;
 }
 
-/** `period` must start and end on period boundaries, where no run is in progress. */
+/** No run may cross the bounds of `period`, which holds for closes, the opening day and today. */
 export function summarizePeriod(
   ledger: Ledger,
   balance: BalanceKind,

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { BalanceCard } from './BalanceCard';
+import { FirstUseHero } from './FirstUseHero';
+import { PeriodRows } from './PeriodRows';
+import { QuickActions } from './QuickActions';
+import { RotaHero } from './RotaHero';
+import { SafeCashOutCard } from './SafeCashOutCard';
+
+import { AttentionList } from '~/components/attention/AttentionList';
+import { TabScreen } from '~/components/ui';
+import { useHomeFigures } from '~/hooks/home/useHomeFigures';
+
+export function HomeScreen(): ReactElement {
+  const { rotaStatus, balances, safeCashOut, nextCloseDay } = useHomeFigures();
+  return (
+    <TabScreen>
+      {rotaStatus ? <RotaHero status={rotaStatus} /> : <FirstUseHero />}
+      <View className="flex-row flex-wrap gap-3">
+        {balances.map((figures) => (
+          <BalanceCard key={figures.balance} {...figures} />
+        ))}
+      </View>
+      <SafeCashOutCard {...safeCashOut} />
+      {rotaStatus && <QuickActions />}
+      <PeriodRows nextCloseDay={nextCloseDay} />
+      <AttentionList />
+    </TabScreen>
+  );
+}

@@ -1,0 +1,60 @@
+import { ENTRY_STYLES, type EntryStyle } from '~/constants/entryStyles';
+import { getDayKind } from '~/domain/calendar/bands';
+import { getDayCount, type DayNumber } from '~/domain/dates';
+import type { DaySegment } from '~/domain/ledger';
+import type { RotaStatus } from '~/domain/rotaStatus';
+import { t } from '~/locales';
+import type { Formatter } from '~/services/locale/formatter';
+
+export interface RotaDescription extends EntryStyle {
+  /** Today's day type. */
+  label: string;
+  /** Today's position in the trip or the time ashore. */
+  progress: string | null;
+  headline: string;
+  /** The next trip's dates. Null during a trip, whose dates the progress bar shows. */
+  nextTrip: string | null;
+}
+
+export function describeRota(
+  status: RotaStatus,
+  today: DayNumber,
+  format: Formatter
+): RotaDescription {
+  const { segment, phase, trip } = status;
+  const nextTrip = trip
+    ? t('home.rota.nextTrip', { range: format.formatDayRange(trip) })
+    : t('home.rota.noTrip');
+  return {
+    ...ENTRY_STYLES[segment ? getDayKind(segment) : 'unlogged'],
+    label: segment ? getSegmentLabel(segment) : t('home.rota.unlogged'),
+    progress:
+      phase &&
+      t('home.rota.progress', {
+        dayNumber: today - phase.startDay + 1,
+        dayCount: getDayCount(phase),
+      }),
+    headline: getHeadline(status, today),
+    nextTrip: trip && trip.startDay <= today ? null : nextTrip,
+  };
+}
+
+function getHeadline({ phase, trip }: RotaStatus, today: DayNumber): string {
+  if (trip) {
+    return trip.startDay <= today
+      ? t('home.rota.homeIn', { count: trip.endDay - today })
+      : t('home.rota.tripIn', { count: trip.startDay - today });
+  }
+  return phase
+    ? t('home.rota.daysLeft', { count: phase.endDay - today })
+    : t('home.rota.unloggedHeadline');
+}
+
+function getSegmentLabel(segment: DaySegment): string {
+  if (segment.dayType !== 'travel') {
+    return t(`common.entryKinds.${getDayKind(segment)}`);
+  }
+  return segment.endDay === segment.entry.endDay
+    ? t('home.rota.travelHome')
+    : t('home.rota.travelOut');
+}
