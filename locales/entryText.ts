@@ -1,13 +1,8 @@
 import { getRecordRange } from '~/domain/dates';
 import type { BalanceKind } from '~/domain/ledger';
-import type { DayEntry } from '~/domain/planning/dayEntries';
+import { type DayEntry, getEntryKind } from '~/domain/planning/dayEntries';
 import { t } from '~/locales';
 import type { DateFormatter } from '~/services/locale/dateFormatter';
-import type { Activity, Leave } from '~/types/records';
-
-export function getEntryKind(entry: DayEntry): 'trip' | Leave['kind'] | Activity['kind'] {
-  return entry.recordType === 'trip' ? 'trip' : entry.record.kind;
-}
 
 /** `Trip`, `Home leave`, `Training` */
 export function getEntryLabel(entry: DayEntry): string {

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner, SwitchRow } from '~/components/ui';
+import type { CashOutEditor } from '~/hooks/editors/useCashOutEditor';
+import { useFormat } from '~/hooks/useFormat';
+import { t } from '~/locales';
+
+export function CashOutRiskNotice({
+  cashOutEditor: { risk, safe, isAcknowledged, setIsAcknowledged },
+}: {
+  cashOutEditor: CashOutEditor;
+}): ReactElement | null {
+  const { formatAmount, formatDate, formatExact } = useFormat();
+  if (!risk) {
+    return null;
+  }
+  const figures = { amount: formatAmount(risk.balance), date: formatDate(risk.day) };
+  if (risk.type === 'dip') {
+    const message = t('editors.cashOut.dip', { ...figures, days: formatExact(risk.amount) });
+    return <Banner tone="warning" message={message} />;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={t('editors.cashOut.excessTitle')}
+      message={t(`editors.negative.${safe.limitingCloseDay === null ? 'onDate' : 'atClose'}`, {
+        ...figures,
+        balance: t('common.daysOff'),
+      })}>
+      <View className="rounded-xl bg-background px-3.5">
+        <SwitchRow
+          label={t('editors.cashOut.acknowledge')}
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
+      </View>
+    </Banner>
+  );
+}

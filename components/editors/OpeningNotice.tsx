@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Banner } from '~/components/ui';
+import { ENTRY_STYLES } from '~/constants/entryStyles';
+import type { EntryPreview } from '~/domain/editing/previews';
+import { useFormat } from '~/hooks/useFormat';
+import { t } from '~/locales';
+
+/** Says when an entry precedes the opening payslip, or adds earlier vacation credits. */
+export function OpeningNotice({ preview }: { preview: EntryPreview | null }): ReactElement | null {
+  const { formatAmount, formatDate } = useFormat();
+  const opening = preview?.opening;
+  if (opening?.uncountedRange) {
+    return (
+      <Banner
+        tone="muted"
+        title={t('editors.opening.uncountedTitle')}
+        message={t(`editors.opening.${opening.isCounted ? 'partlyUncounted' : 'uncounted'}`, {
+          date: formatDate(opening.day),
+        })}
+      />
+    );
+  }
+  if (opening?.addedVacation) {
+    return (
+      <Banner
+        tone="muted"
+        icon={ENTRY_STYLES.periodCredit.icon}
+        title={t('editors.opening.addedVacationTitle')}
+        message={t('editors.opening.addedVacation', {
+          amount: formatAmount(opening.addedVacation),
+        })}
+      />
+    );
+  }
+  return null;
+}

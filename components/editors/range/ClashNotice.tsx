@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Banner, Button, ListRow, Text } from '~/components/ui';
+import { ENTRY_STYLES } from '~/constants/entryStyles';
+import type { RoomEffect } from '~/domain/planning/makeRoom';
+import { useFormat } from '~/hooks/useFormat';
+import { t } from '~/locales';
+import { describeClash, describeEntry } from '~/locales/entryText';
+
+const MAX_LISTED_EFFECTS = 4;
+
+interface ClashNoticeProps {
+  /** Must not be empty. */
+  effects: RoomEffect[];
+  onMakeRoom(): void;
+}
+
+/** Names the clashing entries, and shows what making room would leave of each. */
+export function ClashNotice({ effects, onMakeRoom }: ClashNoticeProps): ReactElement {
+  const format = useFormat();
+  const onlyEffect = effects.length === 1 ? effects[0] : undefined;
+  const unlistedCount = effects.length - MAX_LISTED_EFFECTS;
+  return (
+    <Banner
+      tone="negative"
+      title={
+        onlyEffect
+          ? describeClash(onlyEffect.entry, format)
+          : t('editors.clash.manyTitle', { count: effects.length })
+      }
+      message={t('editors.clash.message')}>
+      <View className="rounded-xl bg-background px-3 pb-3">
+        {effects.slice(0, MAX_LISTED_EFFECTS).map((effect) => (
+          <RoomEffectRow key={effect.entry.record.id} effect={effect} />
+        ))}
+        {unlistedCount > 0 && (
+          <Text variant="label" color="muted" className="pb-3">
+            {t('editors.clash.more', { count: unlistedCount })}
+          </Text>
+        )}
+        <Button
+          isCompact
+          variant="tinted"
+          label={t(`editors.clash.actions.${onlyEffect?.action ?? 'many'}`)}
+          onPress={onMakeRoom}
+        />
+      </View>
+    </Banner>
+  );
+}
+
+function RoomEffectRow({ effect }: { effect: RoomEffect }): ReactElement {
+  const format = useFormat();
+  const { entry, action, remainingRanges } = effect;
+  const [first, second] = remainingRanges.map(format.formatDayRange);
+  const outcome = action === 'remove' && entry.record.note !== '' ? 'removeWithNote' : action;
+  return (
+    <ListRow
+      {...ENTRY_STYLES[entry.recordType === 'trip' ? 'onBoard' : entry.record.kind]}
+      label={describeEntry(entry, format)}
+      caption={t(`editors.clash.effects.${outcome}`, { first, second })}
+    />
+  );
+}

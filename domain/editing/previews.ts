@@ -1,0 +1,118 @@
+import sumBy from 'lodash/sumBy';
+
+import type { EntryRecordType } from './schemas';
+
+import type { Amount } from '~/domain/amounts';
+import { type DayNumber, type DayRange, getRecordRange, toDayNumber } from '~/domain/dates';
+import {
+  type BalanceKind,
+  buildLedger,
+  type DatedBalance,
+  findNegativeClose,
+  getBalance,
+  getOpeningEffect,
+  type Ledger,
+  type OpeningEffect,
+  type SafeCashOut,
+} from '~/domain/ledger';
+import type { DayEntry } from '~/domain/planning/dayEntries';
+import { describeRoom, makeRoom, type RoomEffect } from '~/domain/planning/makeRoom';
+import { applyChanges } from '~/domain/recordChanges';
+import type { RecordChange } from '~/types/records';
+
+export type EntryDraft = RecordChange<EntryRecordType>;
+
+/** What saving one record would do to the balance that it affects. */
+export interface EntryPreview {
+  /** The ledger with the record saved. */
+  ledger: Ledger;
+  /** The sum of the record's own ledger rows. */
+  change: Amount;
+  /** The balance on the record's last day, or on the opening day if that is later. */
+  result: DatedBalance;
+  /** The first close below zero from today or the record's first day, whichever is later. */
+  negativeClose: DatedBalance | null;
+  opening: OpeningEffect & { day: DayNumber; isCounted: boolean };
+}
+
+export interface RangePreview {
+  /** Empty when the draft clashes with nothing. */
+  roomEffects: RoomEffect[];
+  /** Assumes that room is made. Null when that is impossible. */
+  entry: EntryPreview | null;
+}
+
+/** `changes` must include `draft`. */
+export function previewEntry(
+  ledger: Ledger,
+  draft: EntryDraft,
+  changes: RecordChange[] = [draft]
+): EntryPreview {
+  const balance = getAffectedBalance(draft);
+  const range = getDraftRange(draft);
+  const preview = buildLedger(applyChanges(ledger.account, changes), ledger.today);
+  const ownRows = preview.rowsByBalance[balance].filter((row) => row.sourceId === draft.record.id);
+  const resultDay = Math.max(range.endDay, preview.openingDay);
+  return {
+    ledger: preview,
+    change: sumBy(ownRows, 'amount'),
+    result: { day: resultDay, balance: getBalance(preview, balance, resultDay) },
+    negativeClose: findNegativeClose(preview, balance, Math.max(ledger.today, range.startDay)),
+    opening: {
+      ...getOpeningEffect(ledger, range),
+      day: ledger.openingDay,
+      isCounted: range.endDay > preview.openingDay,
+    },
+  };
+}
+
+export function previewRangeEntry(ledger: Ledger, draft: DayEntry): RangePreview {
+  const roomEffects = describeRoom(ledger.account, draft);
+  if (roomEffects.length === 0) {
+    return { roomEffects, entry: previewEntry(ledger, draft) };
+  }
+  let idCount = 0;
+  const plan = makeRoom(ledger.account, draft, () => `preview-${++idCount}`);
+  const entry = plan.status === 'ready' ? previewEntry(ledger, draft, plan.changes) : null;
+  return { roomEffects, entry };
+}
+
+export type CashOutRisk =
+  /** The amount is above the safe figure. `day` is the close or the date that limits it. */
+  | ({ type: 'excess' } & DatedBalance)
+  /** `amount` is safe, but the balance is below zero on `day`, between two closes. */
+  | ({ type: 'dip'; amount: Amount } & DatedBalance);
+
+/** Without a `preview`, because no valid amount is typed, it assesses the whole safe figure. */
+export function findCashOutRisk(
+  safe: SafeCashOut,
+  preview: EntryPreview | null
+): CashOutRisk | null {
+  if (!preview) {
+    return safe.dip && safe.amount > 0 ? { type: 'dip', amount: safe.amount, ...safe.dip } : null;
+  }
+  const amount = -preview.change;
+  if (amount > safe.amount) {
+    const day = safe.limitingCloseDay ?? Math.max(preview.result.day, preview.ledger.today);
+    return { type: 'excess', day, balance: getBalance(preview.ledger, 'daysOff', day) };
+  }
+  const { day, balance } = safe.lowestBalance;
+  return amount > 0 && amount > balance
+    ? { type: 'dip', amount, day, balance: balance - amount }
+    : null;
+}
+
+function getAffectedBalance({ recordType, record }: EntryDraft): BalanceKind {
+  if (recordType === 'adjustment') {
+    return record.balance;
+  }
+  return recordType === 'leave' && record.kind === 'vacation' ? 'vacation' : 'daysOff';
+}
+
+function getDraftRange({ record }: EntryDraft): DayRange {
+  if ('date' in record) {
+    const day = toDayNumber(record.date);
+    return { startDay: day, endDay: day };
+  }
+  return getRecordRange(record);
+}
