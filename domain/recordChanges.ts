@@ -56,6 +56,14 @@ export function createDeletion(recordType: ListRecordType, record: ListRecord): 
   return { recordType, record: { ...record, deleted: true } } as ListChange;
 }
 
+/** Returns the change that writes `fields` and keeps the rest of `profile`. */
+export function createProfileEdit(
+  profile: Account['profile'],
+  fields: Partial<RecordDraft<'profile'>>
+): RecordChange {
+  return { recordType: 'profile', record: { ...profile, ...fields } };
+}
+
 function indexById(account: Account, recordType: ListRecordType): Map<string, ListRecord> {
   const records: ListRecord[] = account[LIST_KEYS[recordType]];
   return new Map(records.map((record) => [record.id, record]));

@@ -1,0 +1,1 @@
+export { ChangePayRulesForm as default } from '~/components/setup/settings/ChangePayRulesForm';

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Field, NumberField } from '~/components/forms';
+import { ChoicePills } from '~/components/ui';
+import { MAX_PATTERN_DAYS, ROTA_PRESETS } from '~/domain/planning/rotaPattern';
+import { CUSTOM_ROTA_ID, patternDaysSchema, type RotaChoice } from '~/domain/profile/rotaChoice';
+import { describeFieldError } from '~/hooks/forms/useField';
+import { t } from '~/locales';
+
+interface RotaPickerProps {
+  rota: RotaChoice;
+  onChange(rota: RotaChoice): void;
+}
+
+/** The rota is optional, so blank text is not an error. */
+function describeDaysError(text: string): string | undefined {
+  const errorCode = patternDaysSchema.safeParse(text).error?.issues[0]?.message;
+  if (text.trim() === '') {
+    return undefined;
+  }
+  return errorCode === 'patternDaysOutOfRange'
+    ? t('setup.rota.daysOutOfRange', { max: MAX_PATTERN_DAYS })
+    : describeFieldError(errorCode);
+}
+
+export function RotaPicker({ rota, onChange }: RotaPickerProps): ReactElement {
+  const choices = [
+    ...ROTA_PRESETS.map(({ id, unit }) => ({
+      value: id,
+      label: unit === 'weeks' ? id : t('setup.rota.inDays', { id }),
+    })),
+    { value: CUSTOM_ROTA_ID, label: t('setup.rota.custom') },
+  ];
+
+  return (
+    <>
+      <Field label={t('setup.rota.label')} hint={rota.id ? undefined : t('setup.rota.hint')}>
+        <ChoicePills
+          label={t('setup.rota.label')}
+          choices={choices}
+          value={rota.id ?? undefined}
+          onChange={(id) => onChange({ ...rota, id })}
+        />
+      </Field>
+      {rota.id === CUSTOM_ROTA_ID && (
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <NumberField
+              label={t('setup.rota.daysOn')}
+              isInteger
+              value={rota.daysOnText}
+              error={describeDaysError(rota.daysOnText)}
+              onChange={(daysOnText) => onChange({ ...rota, daysOnText })}
+            />
+          </View>
+          <View className="flex-1">
+            <NumberField
+              label={t('setup.rota.daysOff')}
+              isInteger
+              value={rota.daysOffText}
+              error={describeDaysError(rota.daysOffText)}
+              onChange={(daysOffText) => onChange({ ...rota, daysOffText })}
+            />
+          </View>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { createIntegerSchema } from '~/domain/input';
+import { MAX_PATTERN_DAYS, ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rotaPattern';
+
+export const CUSTOM_ROTA_ID = 'custom';
+
+/** The rota that Setup suggests a rate for. It is not stored. */
+export interface RotaChoice {
+  /** A preset's id, `CUSTOM_ROTA_ID`, or null while none is chosen. */
+  id: string | null;
+  daysOnText: string;
+  daysOffText: string;
+}
+
+export const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patternDaysOutOfRange');
+
+/** Returns the chosen pattern, without travel days, or null while it is incomplete or invalid. */
+export function getChosenPattern(choice: RotaChoice): RotaPattern | null {
+  const { daysOn, daysOff } =
+    choice.id === CUSTOM_ROTA_ID
+      ? {
+          daysOn: patternDaysSchema.safeParse(choice.daysOnText).data,
+          daysOff: patternDaysSchema.safeParse(choice.daysOffText).data,
+        }
+      : (ROTA_PRESETS.find((preset) => preset.id === choice.id) ?? {});
+  return daysOn && daysOff
+    ? { daysOn, daysOff, travelOutDays: 0, travelBackDays: 0, travelSource: 'daysOff' }
+    : null;
+}
