@@ -40,7 +40,7 @@ export function AttentionList(): ReactElement | null {
           balance: formatAmount(balance),
           date: formatDate(day),
         })}
-        onPress={() => router.navigate(`/calendar?date=${toIsoDate(day)}`)}
+        onPress={() => router.navigate(`/ledger?balance=${kind}&period=${toIsoDate(day)}`)}
       />
     )),
     tripWithoutLeave && (

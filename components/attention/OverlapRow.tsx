@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { ListRow } from '~/components/ui';
 import { toIsoDate } from '~/domain/dates';
 import type { Overlap } from '~/domain/ledger';
-import { getEntryKind } from '~/domain/planning/dayEntries';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getEntryLabel } from '~/locales/entryText';
 
 /** Names the first of `overlaps` and opens its Day sheet, which lists both entries. */
 export function OverlapRow({ overlaps }: { overlaps: Overlap[] }): ReactElement {
@@ -19,8 +19,8 @@ export function OverlapRow({ overlaps }: { overlaps: Overlap[] }): ReactElement 
       tone="warning"
       label={t('planning.attention.overlap', { count: overlaps.length })}
       caption={t('planning.attention.overlapCaption', {
-        first: t(`common.entryKinds.${getEntryKind(overlap.first)}`),
-        second: t(`common.entryKinds.${getEntryKind(overlap.second)}`).toLowerCase(),
+        first: getEntryLabel(overlap.first),
+        second: getEntryLabel(overlap.second),
         range: formatDayRange(overlap),
       })}
       onPress={() => router.navigate(`/calendar?date=${toIsoDate(overlap.startDay)}`)}

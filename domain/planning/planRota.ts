@@ -62,6 +62,13 @@ export function planRota(
   return diffEntries(entries, [...retainedEntries, ...plannedEntries]);
 }
 
+/** Returns whether `existingEntries` makes a difference to a plan that starts on `firstDay`. */
+export function hasRotaEntriesFrom(account: Account, firstDay: DayNumber): boolean {
+  return listDayEntries(account).some(
+    (entry) => isRotaEntry(entry) && getEntryRange(entry).endDay >= firstDay
+  );
+}
+
 /**
  * Returns the whole cycles (a trip and its leave) that cover `monthCount` months, so that a plan
  * ends with leave. Cycles that would end after `MAX_PLAN_DAYS` or `MAX_DAY` are omitted.

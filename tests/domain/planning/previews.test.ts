@@ -2,9 +2,10 @@ import { toDecimalString } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import { buildLedger } from '~/domain/ledger';
 import { moveCrewChange } from '~/domain/planning/moveCrewChange';
-import { listCycles, planRota } from '~/domain/planning/planRota';
+import { planRota } from '~/domain/planning/planRota';
 import { getBreakEvenRate } from '~/domain/planning/rotaPattern';
-import { previewMove, previewRota } from '~/domain/planning/previews';
+import { previewMove } from '~/domain/planning/previewMove';
+import { previewRota } from '~/domain/planning/previewRota';
 import { buildAccount, buildLeave, buildTrip, createTestId } from '~/tests/support/builders';
 
 const TODAY = toDayNumber('2027-03-10');
@@ -26,7 +27,7 @@ describe('previewRota', () => {
     const firstDay = toDayNumber('2027-03-01');
     const plan = { pattern, firstDay, monthCount: 12, existingEntries: 'keep' };
     const { changes } = planRota(account, plan, createTestId);
-    return previewRota(buildLedger(account, TODAY), changes, listCycles(plan));
+    return previewRota(buildLedger(account, TODAY), plan, changes, 1);
   }
 
   test('a 2/3 rota without travel days at rate 1.5 returns to 0 after every cycle', () => {
@@ -62,8 +63,8 @@ describe('previewMove', () => {
   function previewDelay(mode) {
     const move = { trip, edge: 'end', offsetDays: 2, mode };
     const { changes } = moveCrewChange(account, move, createTestId);
-    const { before, after } = previewMove(buildLedger(account, TODAY), changes, trip.id);
-    return [before, after].map(formatBalance);
+    const { before, after } = previewMove(buildLedger(account, TODAY), trip.id, changes);
+    return [before.endBalance, after.endBalance].map(formatBalance);
   }
 
   test('two extra days on board, absorbed by the leave, add 5 by the end of that leave', () => {

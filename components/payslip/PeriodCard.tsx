@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Card, Figure, Text } from '~/components/ui';
+import type { DayNumber } from '~/domain/dates';
+import { BALANCE_KINDS } from '~/domain/payslip/comparison';
+import { usePayslipPeriod } from '~/hooks/payslip/usePayslipPeriod';
+import { useFormat } from '~/hooks/useFormat';
+import { t } from '~/locales';
+
+interface PeriodCardProps {
+  closeDay: DayNumber;
+  caption: string;
+}
+
+/** The period's dates and the ledger's two balances at its close. */
+export function PeriodCard({ closeDay, caption }: PeriodCardProps): ReactElement {
+  const { formatAmount, formatDayRange } = useFormat();
+  const period = usePayslipPeriod(closeDay);
+  return (
+    <Card tone="accent" className="gap-3">
+      <View>
+        <Text role="heading" variant="strong">
+          {formatDayRange(period)}
+        </Text>
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      </View>
+      <View className="flex-row gap-3">
+        {BALANCE_KINDS.map((balance) => (
+          <View key={balance} className="flex-1">
+            <Figure label={t(`common.${balance}`)} value={formatAmount(period[balance])} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

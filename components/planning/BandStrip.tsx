@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { describeTotal } from '~/components/calendar/TotalTags';
+import { Icon, Text } from '~/components/ui';
+import { ENTRY_STYLES } from '~/constants/entryStyles';
+import { TINT_CLASSES } from '~/constants/theme';
+import { type Band, sumBands } from '~/domain/calendar/bands';
+import { type DayRange, getDayCount } from '~/domain/dates';
+
+/** The shares of the strip's width that a band needs for its icon, and for its day count too. */
+const MIN_SHARE_FOR_ICON = 0.07;
+const MIN_SHARE_FOR_COUNT = 0.17;
+
+interface BandStripProps {
+  label: string;
+  range: DayRange;
+  bands: Band[];
+}
+
+/** Draws `bands` to scale along `range`. */
+export function BandStrip({ label, range, bands }: BandStripProps): ReactElement {
+  const toPercent = (dayCount: number): DimensionValue =>
+    `${(dayCount / getDayCount(range)) * 100}%`;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={[label, ...sumBands(bands).map(describeTotal)].join(', ')}
+      className="-mx-px h-9">
+      {bands.map((band) => {
+        const { icon, tone } = ENTRY_STYLES[band.kind];
+        const dayCount = getDayCount(band);
+        const share = dayCount / getDayCount(range);
+        return (
+          <View
+            key={band.startDay}
+            className="absolute h-full px-px"
+            style={{ left: toPercent(band.startDay - range.startDay), width: toPercent(dayCount) }}>
+            <View
+              className={twMerge(
+                'flex-1 flex-row items-center justify-center gap-1 rounded-lg',
+                band.kind === 'unlogged'
+                  ? 'border border-dashed border-warning/60'
+                  : TINT_CLASSES[tone]
+              )}>
+              {share >= MIN_SHARE_FOR_ICON && <Icon name={icon} size={15} color={tone} />}
+              {share >= MIN_SHARE_FOR_COUNT && (
+                <Text variant="label" color={tone} allowFontScaling={false}>
+                  {dayCount}
+                </Text>
+              )}
+            </View>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

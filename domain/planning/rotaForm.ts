@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+import { type DayNumber, toDayNumber, toIsoDate } from '~/domain/dates';
+import { createIntegerSchema, dateSchema } from '~/domain/input';
+import type { RotaPlan } from '~/domain/planning/planRota';
+import { MAX_PATTERN_DAYS, ROTA_PRESETS } from '~/domain/planning/rotaPattern';
+import { suggestFirstDay, suggestPattern } from '~/domain/planning/suggestRota';
+import type { Account } from '~/types/records';
+
+export const CUSTOM_PRESET_ID = 'custom';
+
+const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patternDaysOutOfRange');
+
+export const rotaFormSchema = z
+  .object({
+    presetId: z.string(),
+    daysOn: patternDaysSchema,
+    daysOff: patternDaysSchema,
+    travelOutDays: z.number(),
+    travelBackDays: z.number(),
+    travelSource: z.enum(['daysOff', 'daysOn']),
+    firstDate: dateSchema,
+    monthCount: z.number(),
+    existingEntries: z.enum(['keep', 'replace']),
+  })
+  .transform(({ presetId, firstDate, monthCount, existingEntries, ...pattern }): RotaPlan => ({
+    pattern,
+    firstDay: toDayNumber(firstDate),
+    monthCount,
+    existingEntries,
+  }));
+
+export type RotaFormValues = z.input<typeof rotaFormSchema>;
+
+/** Continues the logged rota for a year. A known `presetId` overrides the days on and off. */
+export function getDefaultRotaValues(
+  account: Account,
+  today: DayNumber,
+  presetId?: string
+): RotaFormValues {
+  const pattern = suggestPattern(account);
+  const { daysOn, daysOff } = ROTA_PRESETS.find(({ id }) => id === presetId) ?? pattern;
+  const preset = ROTA_PRESETS.find((other) => other.daysOn === daysOn && other.daysOff === daysOff);
+  return {
+    ...pattern,
+    presetId: preset?.id ?? CUSTOM_PRESET_ID,
+    daysOn: String(daysOn),
+    daysOff: String(daysOff),
+    firstDate: toIsoDate(suggestFirstDay(account, today)),
+    monthCount: 12,
+    existingEntries: 'keep',
+  };
+}
