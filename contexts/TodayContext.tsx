@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
+  useMemo,
   useSyncExternalStore,
 } from 'react';
 import { AppState } from 'react-native';
@@ -9,6 +10,7 @@ import { AppState } from 'react-native';
 import { type DayNumber, getDayInTimeZone } from '~/domain/dates';
 import { useOptionalAccount } from '~/hooks/useAccount';
 import { useServices } from '~/hooks/useServices';
+import { resolveTimeZone } from '~/services/timeZones';
 
 const CLOCK_CHECK_INTERVAL_MS = 15_000;
 
@@ -25,7 +27,11 @@ function subscribeToClock(listener: () => void): () => void {
 
 export function TodayProvider({ children }: PropsWithChildren): ReactElement {
   const { clock, getLocale } = useServices();
-  const timeZone = useOptionalAccount()?.profile.timeZone ?? getLocale().timeZone;
+  const profileTimeZone = useOptionalAccount()?.profile.timeZone;
+  const timeZone = useMemo(
+    () => (profileTimeZone && resolveTimeZone(profileTimeZone)) ?? getLocale().timeZone,
+    [profileTimeZone, getLocale]
+  );
   const today = useSyncExternalStore(subscribeToClock, () =>
     getDayInTimeZone(clock.now(), timeZone)
   );

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import type { RefreshControlProps } from 'react-native';
 
 import { useColors } from './useColors';
-import { useSyncStatus } from './useSyncStatus';
+import { useSyncNow } from './useSyncStatus';
 
 /** Returns the props of a RefreshControl that syncs. */
 export function usePullToSync(): RefreshControlProps {
-  const { syncNow } = useSyncStatus();
+  const syncNow = useSyncNow();
   const { accent, surface } = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 

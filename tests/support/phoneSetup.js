@@ -36,3 +36,16 @@ jest.mock('react-native-reanimated/mock', () => {
     useSharedValue: (value) => useState(() => createSharedValue(value))[0],
   };
 });
+
+// A console error or warning fails the test that caused it.
+let consoleSpies = [];
+
+beforeEach(() => {
+  consoleSpies = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockImplementation());
+});
+
+afterEach(() => {
+  const calls = consoleSpies.flatMap((spy) => spy.mock.calls);
+  consoleSpies.forEach((spy) => spy.mockRestore());
+  expect(calls.map((call) => require('node:util').format(...call))).toEqual([]);
+});

@@ -1,0 +1,25 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Logo, Text } from '~/components/ui';
+import { t } from '~/locales';
+
+/** The logo on the left, and its children on the right. */
+export function AppHeader({ children }: PropsWithChildren): ReactElement {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View className="bg-background px-6" style={{ paddingTop: top }}>
+      <View className="min-h-[60px] flex-row items-center gap-2">
+        <Logo size={30} />
+        <Text
+          variant="heading"
+          maxFontSizeMultiplier={1}
+          className="mr-auto font-bold text-[19px] leading-[24px]">
+          {t('common.appName')}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}

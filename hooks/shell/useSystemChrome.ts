@@ -1,0 +1,15 @@
+import { setStatusBarStyle } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+
+import { PALETTES } from '~/constants/theme';
+import { useColors } from '~/hooks/useColors';
+
+/** Matches the status bar and the window behind the app to the palette. */
+export function useSystemChrome(): void {
+  const palette = useColors();
+  useEffect(() => {
+    setStatusBarStyle(palette === PALETTES.dark ? 'light' : 'dark');
+    void setBackgroundColorAsync(palette.background);
+  }, [palette]);
+}
