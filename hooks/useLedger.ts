@@ -1,9 +1,9 @@
-import { buildLedger, type Ledger } from '~/domain/ledger';
-import type { DayNumber } from '~/domain/dates';
-import type { Account } from '~/types/records';
-
 import { useAccount } from './useAccount';
 import { useToday } from './useToday';
+
+import type { DayNumber } from '~/domain/dates';
+import { buildLedger, type Ledger } from '~/domain/ledger';
+import type { Account } from '~/types/records';
 
 /** Weak keys release a ledger together with its account, on an edit and on sign-out. */
 const ledgerByAccount = new WeakMap<Account, Ledger>();

@@ -14,13 +14,13 @@ import {
   signedAmountSchema,
   vacationPerPeriodSchema,
 } from '~/domain/input';
+import type { PayRuleFields } from '~/domain/ledger';
 import {
   MAX_CLOSE_DAY_OF_MONTH,
   MAX_PERIOD_DAYS,
   MAX_TRAVEL_DAYS,
   MIN_PERIOD_DAYS,
 } from '~/domain/limits';
-import type { PayRuleFields } from '~/domain/ledger';
 import type { Account } from '~/types/records';
 
 // These schemas check the fields that the ledger reads. The other fields pass through unchecked.

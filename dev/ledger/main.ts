@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 
-import { buildLedger } from '~/domain/ledger';
-
 import { parseAccountFile } from './accountFile';
 import { createLedgerReport } from './report';
+
+import { buildLedger } from '~/domain/ledger';
 
 /** npm runs scripts in the project root and passes the caller's directory in `INIT_CWD`. */
 const workingDirectory = process.env.INIT_CWD ?? process.cwd();

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { withErrorCode, type InputErrorCode } from './errorCodes';
+
 import { getDayCount, getRecordRange, isDayInRange, isIsoDate, toDayNumber } from '~/domain/dates';
 import { MAX_DAY, MAX_RANGE_DAYS, MIN_DAY } from '~/domain/limits';
 import type { Trip } from '~/types/records';
-
-import { withErrorCode, type InputErrorCode } from './errorCodes';
 
 type RecordDates = Pick<Trip, 'startDate' | 'endDate'>;
 type TripDates = RecordDates & Pick<Trip, 'travelOutDays' | 'travelBackDays'>;

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+import { withErrorCode } from './errorCodes';
+import { parseAmountInput } from './parseAmountInput';
+
 import { HALF_DAY, ONE_DAY, toDecimalString, type Amount } from '~/domain/amounts';
 import {
   MAX_ACCRUAL_RATE,
@@ -7,9 +10,6 @@ import {
   MAX_PERIOD_DAYS,
   MIN_PERIOD_DAYS,
 } from '~/domain/limits';
-
-import { withErrorCode } from './errorCodes';
-import { parseAmountInput } from './parseAmountInput';
 
 // Each schema takes typed text. An amount schema returns the decimal string that a record stores.
 

@@ -1,7 +1,7 @@
+import type { InputErrorCode } from './errorCodes';
+
 import { MAX_DECIMAL_COUNT, toAmount, type Amount } from '~/domain/amounts';
 import { MAX_AMOUNT } from '~/domain/limits';
-
-import type { InputErrorCode } from './errorCodes';
 
 export type AmountInputResult =
   { isValid: true; amount: Amount } | { isValid: false; errorCode: InputErrorCode };

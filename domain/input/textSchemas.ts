@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
+import { withErrorCode } from './errorCodes';
+
 import {
   MAX_NOTE_LENGTH,
   MAX_PASSWORD_LENGTH,
   MAX_TITLE_LENGTH,
   MIN_PASSWORD_LENGTH,
 } from '~/domain/limits';
-
-import { withErrorCode } from './errorCodes';
 
 /** Counts Unicode code points, as the server does. `text.length` counts an emoji as two. */
 export function countCharacters(text: string): number {

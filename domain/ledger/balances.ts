@@ -1,9 +1,9 @@
-import type { Amount } from '~/domain/amounts';
-import type { DayNumber, DayRange } from '~/domain/dates';
-
 import { findFirstIndex } from './ordering';
 import { listCloses, sumVacationCredits } from './schedule/closes';
 import type { BalanceKind, DatedBalance, Ledger, LedgerRow } from './types';
+
+import type { Amount } from '~/domain/amounts';
+import type { DayNumber, DayRange } from '~/domain/dates';
 
 /** Returns the balance at the end of `day`. Before the opening day it is the opening balance. */
 export function getBalance(ledger: Ledger, balance: BalanceKind, day: DayNumber): Amount {

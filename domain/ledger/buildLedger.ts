@@ -1,6 +1,3 @@
-import { toDayNumber, type DayNumber } from '~/domain/dates';
-import type { Account, Profile } from '~/types/records';
-
 import { listRangeEntries } from './days/entries';
 import { classifyDays } from './days/segments';
 import { createRows } from './rows/createRows';
@@ -14,6 +11,9 @@ import { createRunChanges } from './rows/runChanges';
 import { getNextClose, listCloses } from './schedule/closes';
 import { buildPaySchedule } from './schedule/payRules';
 import type { BalanceChange, BalanceKind, Ledger } from './types';
+
+import { toDayNumber, type DayNumber } from '~/domain/dates';
+import type { Account, Profile } from '~/types/records';
 
 /** Derives the ledger from the records. The cost grows with records and periods, not with days. */
 export function buildLedger(account: Account, today: DayNumber): Ledger {

@@ -1,9 +1,9 @@
-import type { Amount } from '~/domain/amounts';
-import { intersectRanges, type DayRange } from '~/domain/dates';
-
 import { listGaps } from './days/segments';
 import { sumVacationCredits } from './schedule/closes';
 import type { Ledger } from './types';
+
+import type { Amount } from '~/domain/amounts';
+import { intersectRanges, type DayRange } from '~/domain/dates';
 
 /** What saving an entry would mean for the opening of the ledger. */
 export interface OpeningEffect {

@@ -1,11 +1,11 @@
 import sumBy from 'lodash/sumBy';
 
-import type { Amount } from '~/domain/amounts';
-import { isDayInRange, type DayRange } from '~/domain/dates';
-
 import { getBalance, listRowsInRange } from './balances';
 import { getPeriod } from './schedule/closes';
 import type { BalanceKind, Ledger, LedgerRow } from './types';
+
+import type { Amount } from '~/domain/amounts';
+import { isDayInRange, type DayRange } from '~/domain/dates';
 
 /** How one balance moved in a range. The signed amounts add up to `closingBalance`. */
 export interface PeriodSummary {

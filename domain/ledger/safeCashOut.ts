@@ -1,10 +1,10 @@
-import { HALF_DAY, type Amount } from '~/domain/amounts';
-import type { DayNumber } from '~/domain/dates';
-
 import { getBalance, getLowestBalance, listCloseBalances, selectLowerBalance } from './balances';
 import { buildLedger } from './buildLedger';
 import type { RangeEntry } from './days/entries';
 import type { DatedBalance, Ledger } from './types';
+
+import { HALF_DAY, type Amount } from '~/domain/amounts';
+import type { DayNumber } from '~/domain/dates';
 
 export interface SafeCashOut {
   amount: Amount;

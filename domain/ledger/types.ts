@@ -1,10 +1,10 @@
-import type { Amount } from '~/domain/amounts';
-import type { DayNumber, DayRange } from '~/domain/dates';
-import type { Account, Activity, Adjustment } from '~/types/records';
-
 import type { RangeEntry } from './days/entries';
 import type { DaySegment } from './days/segments';
 import type { PaySchedule } from './schedule/payRules';
+
+import type { Amount } from '~/domain/amounts';
+import type { DayNumber, DayRange } from '~/domain/dates';
+import type { Account, Activity, Adjustment } from '~/types/records';
 
 export type BalanceKind = Adjustment['balance'];
 

@@ -1,7 +1,7 @@
+import { buildTestLedger, parseRange } from './ledger/support';
+
 import { getRotaStatus } from '~/domain/rotaStatus';
 import { buildActivity, buildLeave, buildTrip } from '~/tests/support/builders';
-
-import { buildTestLedger, parseRange } from './ledger/support';
 
 const marchTrip = buildTrip({ startDate: '2027-03-01', endDate: '2027-03-14', travelOutDays: 1 });
 const aprilTrip = buildTrip({ startDate: '2027-04-01', endDate: '2027-04-14' });

@@ -1,7 +1,7 @@
+import type { RangeEntry } from './entries';
+
 import type { DayNumber, DayRange } from '~/domain/dates';
 import { compareIds, findFirstIndex } from '~/domain/ledger/ordering';
-
-import type { RangeEntry } from './entries';
 
 export type DayType = 'travel' | 'onBoard' | 'activity' | 'homeLeave' | 'vacation';
 

@@ -1,3 +1,5 @@
+import { getPayRules, type PayRuleFields, type PaySchedule } from './payRules';
+
 import type { Amount } from '~/domain/amounts';
 import {
   fromDateParts,
@@ -6,8 +8,6 @@ import {
   type DayNumber,
   type DayRange,
 } from '~/domain/dates';
-
-import { getPayRules, type PayRuleFields, type PaySchedule } from './payRules';
 
 /** Returns the first close on or after `day`. */
 export function getNextClose(schedule: PaySchedule, day: DayNumber): DayNumber {

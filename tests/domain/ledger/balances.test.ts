@@ -1,3 +1,5 @@
+import { buildTestLedger, parseRange, readBalance } from './support';
+
 import { toAmount } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import { findNegativeClose, getLowestBalance, getOpeningEffect } from '~/domain/ledger';
@@ -9,8 +11,6 @@ import {
   buildPayRuleChange,
   buildTrip,
 } from '~/tests/support/builders';
-
-import { buildTestLedger, parseRange, readBalance } from './support';
 
 describe('days off', () => {
   const trip = buildTrip({

@@ -1,3 +1,5 @@
+import { buildTestLedger, formatRange, parseRange } from './support';
+
 import { toDayNumber } from '~/domain/dates';
 import {
   findClashes,
@@ -8,8 +10,6 @@ import {
   type DaySegment,
 } from '~/domain/ledger';
 import { buildActivity, buildLeave, buildTrip } from '~/tests/support/builders';
-
-import { buildTestLedger, formatRange, parseRange } from './support';
 
 const TODAY = '2027-03-31';
 const trip = buildTrip({

@@ -1,8 +1,8 @@
 // Run by timeZones.test.ts in a child process, because setting TZ inside Jest has no effect.
+import { buildTestLedger, formatRows } from './support';
+
 import { getDayInTimeZone, getWeekday, toIsoDate } from '~/domain/dates';
 import { buildTrip } from '~/tests/support/builders';
-
-import { buildTestLedger, formatRows } from './support';
 
 const ledger = buildTestLedger('2028-11-10', {
   profile: { openingDate: '2028-01-01', closeDayOfMonth: 31 },

@@ -1,5 +1,7 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import sumBy from 'lodash/sumBy';
+
+import { accountArbitrary, dayArbitrary } from './arbitraries';
 
 import { buildLedgerDayByDay } from '~/benchmarks/domain/dayByDayLedger';
 import { HALF_DAY, toDecimalString, type Amount } from '~/domain/amounts';
@@ -16,8 +18,6 @@ import {
 } from '~/domain/ledger';
 import { buildCashOut } from '~/tests/support/builders';
 import { LIST_KEYS } from '~/types/records';
-
-import { accountArbitrary, dayArbitrary } from './arbitraries';
 
 const BALANCE_KINDS = ['daysOff', 'vacation'] as const;
 

@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues';
 
+import { buildTestLedger, formatRange, formatRows, parseRange } from './support';
+
 import { toAmount } from '~/domain/amounts';
 import { filterLedgerRows, listPeriods, summarizePeriod, type Ledger } from '~/domain/ledger';
 import {
@@ -10,8 +12,6 @@ import {
   buildPayRuleChange,
   buildTrip,
 } from '~/tests/support/builders';
-
-import { buildTestLedger, formatRange, formatRows, parseRange } from './support';
 
 const trips = [buildTrip({ startDate: '2027-03-01', endDate: '2027-03-14' })];
 

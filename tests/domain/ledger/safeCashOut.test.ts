@@ -1,9 +1,9 @@
+import { buildTestLedger } from './support';
+
 import { toAmount } from '~/domain/amounts';
 import { toDayNumber } from '~/domain/dates';
 import { getSafeCashOut } from '~/domain/ledger';
 import { buildActivity, buildCashOut, buildLeave, buildTrip } from '~/tests/support/builders';
-
-import { buildTestLedger } from './support';
 
 const TODAY = '2027-03-01';
 const profile = { openingDaysOff: '10' };

@@ -1,3 +1,5 @@
+import { formatRange, parseRange } from './support';
+
 import { toDecimalString } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import {
@@ -11,8 +13,6 @@ import {
 } from '~/domain/ledger';
 import { buildPayRuleChange, buildProfile } from '~/tests/support/builders';
 import type { PayRuleChange } from '~/types/records';
-
-import { formatRange, parseRange } from './support';
 
 describe('pay rules', () => {
   function getRate(changes: PayRuleChange[], date: string) {
