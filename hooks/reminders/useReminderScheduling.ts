@@ -1,7 +1,8 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useOptionalAccount } from '~/hooks/useAccount';
+import { useReminderRecords } from './useReminderRecords';
+
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
 import { useSession } from '~/hooks/useSession';
@@ -23,7 +24,7 @@ export interface ReminderScheduling {
 export function useReminderScheduling(): ReminderScheduling {
   const { notificationScheduler, clock } = useServices();
   const { status: sessionStatus } = useSession();
-  const { profile, events, payRuleChanges } = useOptionalAccount() ?? {};
+  const records = useReminderRecords();
   const format = useFormat();
   const [reconciler] = useState(() => createReminderReconciler(notificationScheduler, clock));
   const [status, setStatus] = useState<ReminderStatus>('undetermined');
@@ -33,14 +34,13 @@ export function useReminderScheduling(): ReminderScheduling {
     // The reminders stay as they are while it is unknown who is signed in.
     if (sessionStatus === 'loading' || sessionStatus === 'storageUnreadable') return;
 
-    if (sessionStatus === 'ready' && profile && events && payRuleChanges) {
-      const records = { profile, events, payRuleChanges };
+    if (sessionStatus === 'ready' && records) {
       const canPrompt = AppState.currentState !== 'background';
       reconciler.reconcile({ records, format, canPrompt }).then(setStatus, handleFailure);
     } else {
       reconciler.cancelAll().catch(handleFailure);
     }
-  }, [reconciler, sessionStatus, profile, events, payRuleChanges, format]);
+  }, [reconciler, sessionStatus, records, format]);
 
   useEffect(() => {
     reconcile();

@@ -1,15 +1,15 @@
 import { useMemo } from 'react';
 
 import { getExpectedReminders, type Reminder } from '~/domain/reminders';
-import { useAccount } from '~/hooks/useAccount';
+import { useReminderRecords } from './useReminderRecords';
 import { useServices } from '~/hooks/useServices';
 
 /** Returns the soonest `maxCount` reminders. */
 export function useUpcomingReminders(maxCount: number): Reminder[] {
   const { clock } = useServices();
-  const account = useAccount();
+  const records = useReminderRecords();
   return useMemo(
-    () => getExpectedReminders(account, clock.now()).slice(0, maxCount),
-    [account, clock, maxCount]
+    () => (records ? getExpectedReminders(records, clock.now()).slice(0, maxCount) : []),
+    [records, clock, maxCount]
   );
 }

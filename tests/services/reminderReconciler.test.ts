@@ -3,16 +3,8 @@ import { createSettableClock } from '~/dev/standIns/settableClock';
 import { createFormatter } from '~/services/locale/formatter';
 import { createReminderReconciler } from '~/services/reminders/reminderReconciler';
 import { buildAccount, buildEvent } from '~/tests/support/builders';
+import { BRITISH_LOCALE } from '~/tests/support/locales';
 
-const LOCALE = {
-  languageTag: 'en-GB',
-  countryCode: 'GB',
-  decimalSeparator: '.',
-  groupSeparator: ',',
-  firstWeekday: 1,
-  uses24HourClock: true,
-  timeZone: 'Europe/London',
-};
 const EVENT = buildEvent({ allDay: false, time: '10:30', reminderOffsetMin: 60 });
 
 function buildEventAccount(...events) {
@@ -23,8 +15,11 @@ function createFixture() {
   const clock = createSettableClock('2027-03-10T12:00Z');
   const scheduler = createMemoryNotificationScheduler(clock);
   const reconciler = createReminderReconciler(scheduler, clock);
-  const reconcile = (records, { canPrompt = true, phoneTimeZone = LOCALE.timeZone } = {}) => {
-    const format = createFormatter({ ...LOCALE, timeZone: phoneTimeZone }, 2027);
+  const reconcile = (
+    records,
+    { canPrompt = true, phoneTimeZone = BRITISH_LOCALE.timeZone } = {}
+  ) => {
+    const format = createFormatter({ ...BRITISH_LOCALE, timeZone: phoneTimeZone }, 2027);
     return reconciler.reconcile({ records, format, canPrompt });
   };
   const getTitles = () => scheduler.getScheduled().map(({ title }) => title);

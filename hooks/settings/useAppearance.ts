@@ -1,0 +1,6 @@
+import { AppearanceContext, type AppearanceSetting } from '~/contexts/AppearanceContext';
+import { useRequiredContext } from '~/contexts/useRequiredContext';
+
+export function useAppearance(): AppearanceSetting {
+  return useRequiredContext(AppearanceContext, 'AppearanceProvider');
+}
