@@ -1,11 +1,10 @@
 import { createIntegerSchema } from '~/domain/input';
+import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
 import { MAX_PATTERN_DAYS, ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rotaPattern';
-
-export const CUSTOM_ROTA_ID = 'custom';
 
 /** The rota that Setup suggests a rate for. It is not stored. */
 export interface RotaChoice {
-  /** A preset's id, `CUSTOM_ROTA_ID`, or null while none is chosen. */
+  /** A preset's id, `CUSTOM_PRESET_ID`, or null while none is chosen. */
   id: string | null;
   daysOnText: string;
   daysOffText: string;
@@ -16,7 +15,7 @@ export const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patte
 /** Returns the chosen pattern, without travel days, or null while it is incomplete or invalid. */
 export function getChosenPattern(choice: RotaChoice): RotaPattern | null {
   const { daysOn, daysOff } =
-    choice.id === CUSTOM_ROTA_ID
+    choice.id === CUSTOM_PRESET_ID
       ? {
           daysOn: patternDaysSchema.safeParse(choice.daysOnText).data,
           daysOff: patternDaysSchema.safeParse(choice.daysOffText).data,

@@ -13,13 +13,13 @@ interface SetupAnswers {
 
 /** Presses Continue and waits for step `stepNumber`. */
 export async function continueToStep(page: Page, stepNumber: number): Promise<void> {
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await page.getByRole('button', { name: 'Continue' }).tap();
   await expect(page.getByRole('progressbar', { name: `Step ${stepNumber} of 5` })).toBeVisible();
 }
 
 export async function chooseRegion(page: Page, region: string): Promise<void> {
-  await page.getByRole('button', { name: /^Region,/ }).click();
-  await page.getByRole('radio', { name: region }).click();
+  await page.getByRole('button', { name: /^Region,/ }).tap();
+  await page.getByRole('radio', { name: region }).tap();
   await expect(page.getByRole('radiogroup', { name: 'Region' })).toBeHidden();
 }
 
@@ -34,7 +34,7 @@ export async function completeSetup(page: Page, answers: SetupAnswers = {}): Pro
   await continueToStep(page, 2);
   await page.getByRole('textbox', { name: 'Days off per day on board' }).fill(rate);
   if (answers.rota) {
-    await page.getByRole('radio', { name: answers.rota, exact: true }).click();
+    await page.getByRole('radio', { name: answers.rota, exact: true }).tap();
   }
 
   await continueToStep(page, 3);
@@ -43,6 +43,6 @@ export async function completeSetup(page: Page, answers: SetupAnswers = {}): Pro
 
   await continueToStep(page, 4);
   await continueToStep(page, 5);
-  await page.getByRole('button', { name: answers.finish ?? 'Go to Home' }).click();
+  await page.getByRole('button', { name: answers.finish ?? 'Go to Home' }).tap();
   await expect(page.getByRole('heading', { name: 'Ready to go' })).toBeHidden();
 }

@@ -1,4 +1,5 @@
 import { useRouter } from 'expo-router';
+import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -21,9 +22,15 @@ function VersionRow({ change, fields, status }: PayRuleVersion): ReactElement {
   const label = change
     ? t('setup.payRules.fromDate', { date: format.formatDate(toDayNumber(change.effectiveDate)) })
     : t('setup.payRules.initial');
+  const tag =
+    status === 'past'
+      ? null
+      : { label: t(`setup.payRules.status.${status}`), tone: STATUS_TONES[status] };
+  const captions = [describePayRules(fields, format), describeVacationCredit(fields, format)];
 
   return (
     <Touchable
+      aria-label={compact([label, tag?.label, ...captions]).join(', ')}
       onPress={() => router.push(`/pay-rules/${change?.id ?? INITIAL_RULES_ID}/edit`)}
       className="flex-row items-center gap-3 py-3">
       <View className="flex-1 gap-0.5">
@@ -31,20 +38,13 @@ function VersionRow({ change, fields, status }: PayRuleVersion): ReactElement {
           <Text variant="row" className="shrink">
             {label}
           </Text>
-          {status !== 'past' && (
-            <Tag
-              label={t(`setup.payRules.status.${status}`)}
-              tone={STATUS_TONES[status]}
-              className="self-center py-0.5"
-            />
-          )}
+          {tag && <Tag {...tag} className="self-center py-0.5" />}
         </View>
-        <Text variant="caption" color="muted">
-          {describePayRules(fields, format)}
-        </Text>
-        <Text variant="caption" color="muted">
-          {describeVacationCredit(fields, format)}
-        </Text>
+        {captions.map((caption) => (
+          <Text key={caption} variant="caption" color="muted">
+            {caption}
+          </Text>
+        ))}
       </View>
       <Icon name="chevron-right" size={20} color="muted" />
     </Touchable>

@@ -3,8 +3,9 @@ import { View } from 'react-native';
 
 import { Field, NumberField } from '~/components/forms';
 import { ChoicePills } from '~/components/ui';
-import { MAX_PATTERN_DAYS, ROTA_PRESETS } from '~/domain/planning/rotaPattern';
-import { CUSTOM_ROTA_ID, patternDaysSchema, type RotaChoice } from '~/domain/profile/rotaChoice';
+import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
+import { ROTA_PRESETS } from '~/domain/planning/rotaPattern';
+import { patternDaysSchema, type RotaChoice } from '~/domain/profile/rotaChoice';
 import { describeFieldError } from '~/hooks/forms/useField';
 import { t } from '~/locales';
 
@@ -15,22 +16,18 @@ interface RotaPickerProps {
 
 /** The rota is optional, so blank text is not an error. */
 function describeDaysError(text: string): string | undefined {
-  const errorCode = patternDaysSchema.safeParse(text).error?.issues[0]?.message;
-  if (text.trim() === '') {
-    return undefined;
-  }
-  return errorCode === 'patternDaysOutOfRange'
-    ? t('setup.rota.daysOutOfRange', { max: MAX_PATTERN_DAYS })
-    : describeFieldError(errorCode);
+  return text.trim() === ''
+    ? undefined
+    : describeFieldError(patternDaysSchema.safeParse(text).error?.issues[0]?.message);
 }
 
 export function RotaPicker({ rota, onChange }: RotaPickerProps): ReactElement {
   const choices = [
     ...ROTA_PRESETS.map(({ id, unit }) => ({
       value: id,
-      label: unit === 'weeks' ? id : t('setup.rota.inDays', { id }),
+      label: unit === 'weeks' ? id : t('planning.rota.presetInDays', { id }),
     })),
-    { value: CUSTOM_ROTA_ID, label: t('setup.rota.custom') },
+    { value: CUSTOM_PRESET_ID, label: t('planning.rota.custom') },
   ];
 
   return (
@@ -43,7 +40,7 @@ export function RotaPicker({ rota, onChange }: RotaPickerProps): ReactElement {
           onChange={(id) => onChange({ ...rota, id })}
         />
       </Field>
-      {rota.id === CUSTOM_ROTA_ID && (
+      {rota.id === CUSTOM_PRESET_ID && (
         <View className="flex-row gap-3">
           <View className="flex-1">
             <NumberField

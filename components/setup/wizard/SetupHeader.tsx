@@ -5,9 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { twMerge } from 'tailwind-merge';
 
 import { Icon, Logo, Text, Touchable } from '~/components/ui';
-import { useConfirm } from '~/hooks/useConfirm';
-import { useSession } from '~/hooks/useSession';
-import { useSnackbar } from '~/hooks/useSnackbar';
+import { useSignOut } from '~/hooks/settings/useSignOut';
 import { t } from '~/locales';
 
 const HEADER_FONT_SCALE = 1.2;
@@ -20,21 +18,8 @@ interface SetupHeaderProps {
 
 export function SetupHeader({ stepIndex, stepCount, onBack }: SetupHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const { user, signOut } = useSession();
-  const confirm = useConfirm();
-  const showSnackbar = useSnackbar();
+  const confirmSignOut = useSignOut();
   const progressText = t('setup.progress', { step: stepIndex + 1, stepCount });
-
-  async function confirmSignOut(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('setup.signOut.title'),
-      message: t('setup.signOut.message', { email: user?.email }),
-      confirmLabel: t('setup.signOut.action'),
-    });
-    if (isConfirmed) {
-      await signOut().catch(() => showSnackbar({ message: t('setup.signOut.failed') }));
-    }
-  }
 
   return (
     <View className="px-6 pb-2" style={{ paddingTop: top }}>
@@ -57,7 +42,7 @@ export function SetupHeader({ stepIndex, stepCount, onBack }: SetupHeaderProps):
         <View className="flex-1 items-end">
           <Touchable onPress={confirmSignOut}>
             <Text variant="row" color="accent" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
-              {t('setup.signOut.action')}
+              {t('setup.signOut')}
             </Text>
           </Touchable>
         </View>

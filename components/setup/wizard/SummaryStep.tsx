@@ -10,7 +10,8 @@ import { Button, Card, Figure, ListGroup, ListRow, Text } from '~/components/ui'
 import { toAmount } from '~/domain/amounts';
 import { getDayInTimeZone, toDayNumber } from '~/domain/dates';
 import { buildPaySchedule, getNextClose } from '~/domain/ledger';
-import { CUSTOM_ROTA_ID, type RotaChoice } from '~/domain/profile/rotaChoice';
+import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
+import type { RotaChoice } from '~/domain/profile/rotaChoice';
 import { createProfile, type SetupValues } from '~/domain/profile/setupInput';
 import { useFinishSetup } from '~/hooks/setup/useFinishSetup';
 import { useRegionNames } from '~/hooks/setup/useRegionNames';
@@ -19,7 +20,7 @@ import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
 
 function getPlanRoute({ id }: RotaChoice): Href {
-  return { pathname: '/rota/plan', params: id && id !== CUSTOM_ROTA_ID ? { preset: id } : {} };
+  return { pathname: '/rota/plan', params: id && id !== CUSTOM_PRESET_ID ? { preset: id } : {} };
 }
 
 interface SummaryStepProps {
