@@ -26,7 +26,7 @@ export function SegmentedControl<Value>({
             className="flex-1 p-[3px]">
             <View
               className={twMerge(
-                'grow justify-center rounded-[10px] border px-1 py-1.5',
+                'grow justify-center rounded-[10px] border py-1.5',
                 isSelected ? 'border-border bg-background' : 'border-transparent'
               )}>
               <Text
