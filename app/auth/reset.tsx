@@ -1,32 +1,35 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { Redirect } from 'expo-router';
+import { type ReactElement, useState } from 'react';
 
 import { CodeForm } from '~/components/auth/CodeForm';
 import { MailedCodeFlow } from '~/components/auth/MailedCodeFlow';
 import { useGoBack } from '~/hooks/useGoBack';
 import { useSession } from '~/hooks/useSession';
 import { useSnackbar } from '~/hooks/useSnackbar';
+import { useStartRoute } from '~/hooks/useStartRoute';
 import { t } from '~/locales';
 
 /** Resets a forgotten password, or changes a signed-in user's. */
 export default function ResetPasswordScreen(): ReactElement {
-  const { requestReset, confirmReset } = useSession();
+  const { user, requestReset, confirmReset } = useSession();
   const showSnackbar = useSnackbar();
-  const [isSaved, setIsSaved] = useState(false);
-
-  // In an effect, so that the destination follows the session status after the reset.
-  const leaveScreen = useEffectEvent(useGoBack());
-  useEffect(() => {
-    if (isSaved) {
-      leaveScreen();
-    }
-  }, [isSaved]);
+  const goBack = useGoBack();
+  const startRoute = useStartRoute();
+  const [hasSignedIn, setHasSignedIn] = useState(false);
 
   async function savePassword(email: string, code: string, password: string): Promise<void> {
     await confirmReset(email, code, password);
     showSnackbar({ message: t('auth.reset.done') });
-    setIsSaved(true);
+    if (user) {
+      goBack();
+    } else {
+      setHasSignedIn(true);
+    }
   }
 
+  if (hasSignedIn) {
+    return <Redirect href={startRoute} />;
+  }
   return (
     <MailedCodeFlow
       title={t('auth.reset.title')}
