@@ -15,8 +15,9 @@ export function Field({
   label,
   hint,
   error,
+  maxErrorFontScale = 2,
   children,
-}: PropsWithChildren<FieldProps>): ReactElement {
+}: PropsWithChildren<FieldProps & { maxErrorFontScale?: number }>): ReactElement {
   return (
     <View className="gap-1.5">
       {!!label && (
@@ -28,7 +29,11 @@ export function Field({
       {!!error && (
         <View accessible role="alert" aria-live="polite" className="flex-row gap-1.5">
           <Icon name="alert-circle" size={17} color="negative" />
-          <Text variant="label" color="negative" className="flex-1 font-medium">
+          <Text
+            variant="label"
+            color="negative"
+            maxFontSizeMultiplier={maxErrorFontScale}
+            className="flex-1 font-medium">
             {error}
           </Text>
         </View>

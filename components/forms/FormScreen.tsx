@@ -6,6 +6,7 @@ import { Field } from './Field';
 import { KeyboardLayout } from './KeyboardLayout';
 
 import { Banner, Button, Figure, type FigureProps, ScreenHeader } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import type { Editor } from '~/hooks/forms/useEditor';
 import { t } from '~/locales';
 
@@ -55,7 +56,7 @@ export function FormScreen({
           ))}
         </View>
       )}
-      {!!error && <Field error={error} />}
+      {!!error && <Field error={error} maxErrorFontScale={LIMITED_FONT_SCALE} />}
       <Button
         label={saveLabel}
         isBusy={isBusy}

@@ -70,10 +70,10 @@ function PickerField({
           aria-label={`${label}, ${text}`}
           onPress={openPicker}
           className={twMerge(
-            'gap-1 rounded-2xl border bg-surface px-[15px] py-3.5',
+            'gap-1 rounded-2xl border bg-surface py-3.5 pl-[15px] pr-2',
             error || isInvalid ? 'border-negative' : 'border-transparent'
           )}>
-          <View className="flex-row items-center gap-2">
+          <View className="mr-1.5 flex-row items-center gap-2">
             <Text variant="caption" color="muted" className="shrink grow font-semibold">
               {label}
             </Text>

@@ -24,17 +24,19 @@ export function Figure({
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className={isTrailing ? 'ml-auto shrink items-end' : 'shrink'}>
+      className={isTrailing ? 'ml-auto shrink items-end' : 'max-w-[55%]'}>
       <Text
         variant="caption"
         color="muted"
         maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-        className="font-semibold">
+        className={isTrailing ? 'text-right font-semibold' : 'font-semibold'}>
         {label}
       </Text>
       <Text
         variant="figure"
         color={color}
+        // Already twice the body size. Two scaled figures do not fit side by side at 320 pt.
+        maxFontSizeMultiplier={1}
         className={value.length > MAX_FULL_SIZE_LENGTH ? 'text-[22px] leading-[36px]' : undefined}>
         {value}
       </Text>

@@ -23,11 +23,11 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
     onChange(value + difference);
   }
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-between gap-1 py-2.5">
       <Text variant="row" className="shrink">
         {label}
       </Text>
-      <View className="ml-auto flex-row items-center">
+      <View className="-mr-1.5 ml-auto flex-row items-center">
         <IconButton
           icon="minus"
           variant="background"
@@ -35,7 +35,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
           disabled={value <= min}
           onPress={() => changeBy(-1)}
         />
-        <Text variant="heading" isTabular aria-live="polite" className="min-w-8 px-1 text-center">
+        <Text variant="heading" isTabular aria-live="polite" className="min-w-7 px-0.5 text-center">
           {value}
         </Text>
         <IconButton
