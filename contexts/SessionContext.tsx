@@ -2,11 +2,12 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  useContext,
   useEffect,
   useState,
 } from 'react';
 import { AppState } from 'react-native';
+
+import { useRequiredContext } from './useRequiredContext';
 
 import { useServices } from '~/hooks/useServices';
 import { createSession, type Session } from '~/services/session/session';
@@ -33,7 +34,5 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 export function useSessionContext(): Session {
-  const session = useContext(SessionContext);
-  if (!session) throw new Error('useSessionContext requires a SessionProvider ancestor');
-  return session;
+  return useRequiredContext(SessionContext, 'SessionProvider');
 }

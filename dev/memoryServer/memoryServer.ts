@@ -89,7 +89,9 @@ export function createMemoryServer(clock: Clock = { now: () => Date.now() }): Me
       }
       sessions.signalChange(user);
     },
-    setRefusal: (recordId, reason) => void forcedRefusals.set(recordId, reason),
+    setRefusal(recordId, reason) {
+      forcedRefusals.set(recordId, reason);
+    },
     revokeSessions: (email) => sessions.revokeSessions(getUser(email)),
     deleteUser(email) {
       const user = getUser(email);
