@@ -2,15 +2,13 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  useMemo,
   useSyncExternalStore,
 } from 'react';
 import { AppState } from 'react-native';
 
 import { type DayNumber, getDayInTimeZone } from '~/domain/dates';
-import { useOptionalAccount } from '~/hooks/useAccount';
 import { useServices } from '~/hooks/useServices';
-import { resolveTimeZone } from '~/services/timeZones';
+import { useTimeZone } from '~/hooks/useTimeZone';
 
 const CLOCK_CHECK_INTERVAL_MS = 15_000;
 
@@ -26,12 +24,8 @@ function subscribeToClock(listener: () => void): () => void {
 }
 
 export function TodayProvider({ children }: PropsWithChildren): ReactElement {
-  const { clock, getLocale } = useServices();
-  const profileTimeZone = useOptionalAccount()?.profile.timeZone;
-  const timeZone = useMemo(
-    () => (profileTimeZone && resolveTimeZone(profileTimeZone)) ?? getLocale().timeZone,
-    [profileTimeZone, getLocale]
-  );
+  const { clock } = useServices();
+  const timeZone = useTimeZone();
   const today = useSyncExternalStore(subscribeToClock, () =>
     getDayInTimeZone(clock.now(), timeZone)
   );
