@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { FormProvider, useForm } from 'react-hook-form';
 
 import { ReminderField } from './ReminderField';
 
@@ -10,7 +10,8 @@ import { eventFormSchema, toEventFormValues } from '~/domain/calendar/events';
 import { createDeletion } from '~/domain/recordChanges';
 import { useEditor } from '~/hooks/forms/useEditor';
 import { useField } from '~/hooks/forms/useField';
-import { useAccount } from '~/hooks/useAccount';
+import { useTimeZone } from '~/hooks/useTimeZone';
+import { NoteField } from '~/components/editors/NoteField';
 import { useFormat } from '~/hooks/useFormat';
 import { useSaveChanges } from '~/hooks/useSaveChanges';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
@@ -25,15 +26,16 @@ interface EventFormProps {
 }
 
 export function EventForm({ event, isNew, isDeletedElsewhere }: EventFormProps): ReactElement {
-  const { timeZone } = useAccount().profile;
+  const timeZone = useTimeZone();
   const { locale } = useFormat();
   const saveChanges = useSaveChanges();
   const saveWithUndo = useSaveWithUndo();
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(eventFormSchema),
     values: toEventFormValues(event),
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, formState, handleSubmit } = form;
   const editor = useEditor({ isDirty: formState.isDirty });
   const title = useField(control, 'title');
   const startDate = useField(control, 'startDate');
@@ -41,7 +43,6 @@ export function EventForm({ event, isNew, isDeletedElsewhere }: EventFormProps):
   const allDay = useField(control, 'allDay');
   const time = useField(control, 'time');
   const reminderOffset = useField(control, 'reminderOffsetMin');
-  const note = useField(control, 'note');
 
   const saveEvent = handleSubmit((fields) =>
     editor.commit(() =>
@@ -100,12 +101,9 @@ export function EventForm({ event, isNew, isDeletedElsewhere }: EventFormProps):
         storedOffsetMin={event.reminderOffsetMin}
         onChange={reminderOffset.onChange}
       />
-      <TextField
-        label={t('common.note')}
-        placeholder={t('events.notePlaceholder')}
-        multiline
-        {...note}
-      />
+      <FormProvider {...form}>
+        <NoteField placeholder={t('events.notePlaceholder')} />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -10,6 +10,8 @@ import { DEFAULT_REMINDER_TIME, getEventReminderMs } from '~/domain/reminders';
 import { useAccount } from '~/hooks/useAccount';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
+import { useTimeZone } from '~/hooks/useTimeZone';
+import { NotificationBanner } from '~/components/reminders/NotificationBanner';
 import { t } from '~/locales';
 import { formatZonedTime } from '~/locales/timeZoneText';
 
@@ -44,7 +46,8 @@ export function ReminderField({
   const router = useRouter();
   const format = useFormat();
   const { clock } = useServices();
-  const { timeZone, eventRemindersOn } = useAccount().profile;
+  const { eventRemindersOn } = useAccount().profile;
+  const timeZone = useTimeZone();
   const reminderMs = getEventReminderMs(timing, timeZone);
   const label = t('events.reminder.label');
   const choices = [
@@ -82,6 +85,7 @@ export function ReminderField({
           onChange={onChange}
         />
       </Field>
+      {reminderMs !== null && eventRemindersOn && <NotificationBanner />}
       {reminderMs !== null && !eventRemindersOn && (
         <Banner tone="warning" icon="bell-off-outline" message={t('events.reminder.switchedOff')}>
           <Button

@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
@@ -17,7 +17,7 @@ interface RangeDrag {
 
 /** The gesture fails if the finger moves before the long press, which leaves scrolling free. */
 export function useRangeDrag(gridRange: DayRange, handlers: DragHandlers): RangeDrag {
-  const gridSizeRef = useRef({ width: 0, height: 0 });
+  const [gridSize, setGridSize] = useState({ width: 0, height: 0 });
 
   const gesture = useMemo(
     () =>
@@ -26,18 +26,14 @@ export function useRangeDrag(gridRange: DayRange, handlers: DragHandlers): Range
         .runOnJS(true)
         .maxPointers(1)
         .activateAfterLongPress(LONG_PRESS_DURATION_MS)
-        .onStart((point) =>
-          handlers.startDrag(getDayAtPoint(point, gridSizeRef.current, gridRange))
-        )
-        .onUpdate((point) =>
-          handlers.updateDrag(getDayAtPoint(point, gridSizeRef.current, gridRange))
-        )
+        .onStart((point) => handlers.startDrag(getDayAtPoint(point, gridSize, gridRange)))
+        .onUpdate((point) => handlers.updateDrag(getDayAtPoint(point, gridSize, gridRange)))
         .onEnd((_point, isCompleted) => handlers.endDrag(isCompleted)),
-    [gridRange, handlers]
+    [gridSize, gridRange, handlers]
   );
 
   function handleLayout(event: LayoutChangeEvent): void {
-    gridSizeRef.current = event.nativeEvent.layout;
+    setGridSize(event.nativeEvent.layout);
   }
 
   return { gesture, handleLayout };

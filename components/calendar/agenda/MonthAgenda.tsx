@@ -9,7 +9,7 @@ import type { Holiday } from '~/domain/calendar/holiday';
 import { getMonthOfDay, getMonthRange, type MonthNumber } from '~/domain/calendar/months';
 import { isDayInRange, type DayNumber } from '~/domain/dates';
 import { useMonthAgenda } from '~/hooks/calendar/useCalendarData';
-import { useAccount } from '~/hooks/useAccount';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { useFormat } from '~/hooks/useFormat';
 import { useToday } from '~/hooks/useToday';
 import { t } from '~/locales';
@@ -28,7 +28,7 @@ export const MonthAgenda = memo(function MonthAgenda({
 }: MonthAgendaProps): ReactElement {
   const format = useFormat();
   const today = useToday();
-  const { timeZone } = useAccount().profile;
+  const timeZone = useTimeZone();
   const isCurrentMonth = month === getMonthOfDay(today);
   const [earlierItems, items] = partition(
     useMonthAgenda(month, holidays),

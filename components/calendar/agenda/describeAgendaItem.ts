@@ -30,7 +30,7 @@ export function getSegmentLabel(segment: DaySegment): string {
 function describeBalance(balance: ItemBalance | null, format: Formatter): string[] {
   return balance
     ? [
-        t(`calendar.agenda.balance.${balance.kind}`, {
+        t(`calendar.agenda.balanceAfter.${balance.kind}`, {
           amount: format.formatAmount(balance.amount),
         }),
       ]
@@ -60,7 +60,7 @@ export function describeAgendaItem(
       return {
         ...ENTRY_STYLES.cashOut,
         label: t('calendar.agenda.cashOut'),
-        details: [t('calendar.agenda.balance.daysOff', { amount })],
+        details: [t('calendar.agenda.change.daysOff', { amount })],
       };
     }
     case 'adjustment': {
@@ -69,7 +69,7 @@ export function describeAgendaItem(
       return {
         ...ENTRY_STYLES.adjustment,
         label: reason,
-        details: [t(`calendar.agenda.balance.${balance}`, { amount })],
+        details: [t(`calendar.agenda.change.${balance}`, { amount })],
       };
     }
     case 'event': {
@@ -85,7 +85,7 @@ export function describeAgendaItem(
       return {
         ...ENTRY_STYLES.holiday,
         label: name,
-        details: [t('calendar.agenda.holiday'), ...(localName === name ? [] : [localName])],
+        details: [localName === name ? t('calendar.agenda.holiday') : localName],
       };
     }
   }

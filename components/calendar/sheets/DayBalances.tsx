@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Card, Figure, Text } from '~/components/ui';
+import { isDisplayedNegative } from '~/domain/amounts';
 import type { DayBalance, DayDetails } from '~/domain/calendar/dayDetails';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
@@ -17,7 +18,11 @@ function BalanceCard({
   const { formatAmount, formatChange } = useFormat();
   return (
     <Card className="grow basis-[40%] px-3.5 py-3">
-      <Figure label={label} value={formatAmount(amount)} color={amount < 0 ? 'negative' : 'text'} />
+      <Figure
+        label={label}
+        value={formatAmount(amount)}
+        color={isDisplayedNegative(amount) ? 'negative' : 'text'}
+      />
       <Text variant="caption" color={change > 0 ? 'positive' : 'muted'}>
         {change === 0
           ? t('calendar.day.noChange')

@@ -15,14 +15,11 @@ import { getDayKind } from '~/domain/calendar/bands';
 import type { DayDetails } from '~/domain/calendar/dayDetails';
 import { toIsoDate } from '~/domain/dates';
 import type { DaySegment, RangeEntry } from '~/domain/ledger';
-import { useAccount } from '~/hooks/useAccount';
+import { useTimeZone } from '~/hooks/useTimeZone';
+import { getEntryLabel } from '~/locales/entryText';
 import { useFormat } from '~/hooks/useFormat';
 import type { SheetController } from '~/hooks/useSheet';
 import { t } from '~/locales';
-
-function getEntryLabel(entry: RangeEntry): string {
-  return t(`common.entryKinds.${entry.recordType === 'trip' ? 'trip' : entry.record.kind}`);
-}
 
 export function DayEntries({
   sheet,
@@ -33,7 +30,7 @@ export function DayEntries({
 }): ReactElement | null {
   const router = useRouter();
   const format = useFormat();
-  const { timeZone } = useAccount().profile;
+  const timeZone = useTimeZone();
   const { segment, overriddenEntries, items } = details;
 
   function renderSegment(daySegment: DaySegment): ReactElement {

@@ -4,23 +4,14 @@ import { View } from 'react-native';
 
 import { joinDetails, type ItemDescription } from '~/components/calendar/agenda/describeAgendaItem';
 import { Icon, IconButton, ListRow } from '~/components/ui';
+import { getEditRoute, type EditableType } from '~/constants/routes';
+import { useIsNarrow } from '~/hooks/calendar/useIsNarrow';
 import { createDeletion } from '~/domain/recordChanges';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
 import type { SheetController } from '~/hooks/useSheet';
 import { useSnackbar } from '~/hooks/useSnackbar';
 import { t } from '~/locales';
 import type { RecordByType } from '~/types/records';
-
-const ROUTE_DIRECTORIES = {
-  trip: 'trips',
-  leave: 'leaves',
-  activity: 'activities',
-  event: 'events',
-  cashOut: 'cash-outs',
-  adjustment: 'adjustments',
-};
-
-type EditableType = keyof typeof ROUTE_DIRECTORIES;
 
 interface RecordRowProps extends ItemDescription {
   sheet: SheetController;
@@ -39,15 +30,15 @@ export function RecordRow({
   const router = useRouter();
   const saveWithUndo = useSaveWithUndo();
   const showSnackbar = useSnackbar();
+  const isNarrow = useIsNarrow();
   const name = description.label;
   const caption = joinDetails([...details, 'note' in record && record.note]);
 
   async function deleteRecord(): Promise<void> {
+    const message =
+      recordType === 'event' ? t('events.deleted') : t(`editors.${recordType}.deleted`);
     try {
-      await saveWithUndo(
-        [createDeletion(recordType, record)],
-        t(`calendar.day.deleted.${recordType}`)
-      );
+      await saveWithUndo([createDeletion(recordType, record)], message);
     } catch {
       showSnackbar({ message: t('calendar.day.deleteFailed') });
     }
@@ -60,11 +51,9 @@ export function RecordRow({
           {...description}
           caption={caption}
           maxLineCount={3}
-          trailing={<Icon name="pencil-outline" size={20} color="muted" />}
+          trailing={isNarrow ? null : <Icon name="pencil-outline" size={20} color="muted" />}
           aria-label={`${t('calendar.day.edit', { name })}, ${caption}`}
-          onPress={() =>
-            sheet.close(() => router.push(`/${ROUTE_DIRECTORIES[recordType]}/${record.id}/edit`))
-          }
+          onPress={() => sheet.close(() => router.push(getEditRoute(recordType, record.id)))}
         />
       </View>
       {/* The sheet would cover the snackbar that offers Undo. */}

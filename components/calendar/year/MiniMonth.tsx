@@ -1,6 +1,6 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { BandShape, getColumnStyle } from '~/components/calendar/BandShape';
 import { describeTotal } from '~/components/calendar/TotalTags';
@@ -10,14 +10,12 @@ import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { DAYS_PER_WEEK } from '~/domain/calendar/months';
 import type { MonthOverview } from '~/domain/calendar/yearOverview';
 import { isDayInRange } from '~/domain/dates';
+import { useColors } from '~/hooks/useColors';
 import { useFormat } from '~/hooks/useFormat';
 import { useToday } from '~/hooks/useToday';
 
+/** Equals the line height of the column text. */
 const ROW_HEIGHT = 16;
-
-const styles = StyleSheet.create({
-  column: { flex: 1, fontSize: 9, lineHeight: ROW_HEIGHT, textAlign: 'center' },
-});
 
 function getRowStyle(row: number): { top: number; height: number; borderRadius: number } {
   return { top: row * ROW_HEIGHT + 1, height: ROW_HEIGHT - 2, borderRadius: 4 };
@@ -31,23 +29,29 @@ function getColumnText({ weeks, monthRange }: MonthOverview, column: number): st
     .join('\n');
 }
 
-export function MiniMonth({
-  overview,
-  onPress,
-}: {
+interface MiniMonthProps {
   overview: MonthOverview;
-  onPress(): void;
-}): ReactElement {
+  /** Without it the month is a picture. */
+  onPress?(): void;
+}
+
+export function MiniMonth({ overview, onPress }: MiniMonthProps): ReactElement {
   const { formatMonthYear, formatShortMonth } = useFormat();
   const today = useToday();
   const { monthRange, weeks, totals } = overview;
   const isCurrent = isDayInRange(today, monthRange);
   const todayRow = isCurrent ? weeks.findIndex((week) => isDayInRange(today, week)) : -1;
   const todayWeek = weeks[todayRow];
+  // The months are too small for icons, so an outline tells days on board apart without colour.
+  const onBoardOutline = { borderWidth: 0.75, borderColor: useColors().onboard };
   const onBoardTotal = totals.find((total) => total.kind === 'onBoard');
 
+  const Container = onPress ? Touchable : View;
+
   return (
-    <Touchable
+    <Container
+      accessible
+      role={onPress ? 'button' : 'img'}
       aria-label={[formatMonthYear(monthRange.startDay), ...totals.map(describeTotal)].join(', ')}
       onPress={onPress}
       className="w-1/3 justify-start px-1.5 pb-3">
@@ -80,7 +84,7 @@ export function MiniMonth({
               key={`${band.kind}:${band.startDay}`}
               band={band}
               week={week}
-              style={getRowStyle(row)}
+              style={{ ...getRowStyle(row), ...(band.kind === 'onBoard' && onBoardOutline) }}
             />
           ))
         )}
@@ -94,11 +98,14 @@ export function MiniMonth({
           />
         )}
         {range(DAYS_PER_WEEK).map((column) => (
-          <Text key={column} allowFontScaling={false} style={styles.column}>
+          <Text
+            key={column}
+            maxFontSizeMultiplier={1}
+            className="flex-1 text-center text-[8.5px] leading-[16px]">
             {getColumnText(overview, column)}
           </Text>
         ))}
       </View>
-    </Touchable>
+    </Container>
   );
 }
