@@ -24,8 +24,8 @@ export function HomeScreen(): ReactElement {
       </View>
       <SafeCashOutCard {...safeCashOut} />
       {rotaStatus && <QuickActions />}
-      <PeriodRows nextCloseDay={nextCloseDay} />
       <AttentionList />
+      <PeriodRows nextCloseDay={nextCloseDay} />
     </TabScreen>
   );
 }

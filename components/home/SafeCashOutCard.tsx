@@ -51,7 +51,7 @@ export function SafeCashOutCard({
       {isPlanEndingOnTrip && amount > 0 && <Caveat message={t('home.cashOut.endsOnTrip')} />}
       {dip && (
         <Caveat
-          message={t('home.cashOut.dip', {
+          message={t(amount > 0 ? 'home.cashOut.dip' : 'home.cashOut.dipWithoutCashOut', {
             amount: formatAmount(dip.balance),
             date: formatDate(dip.day),
           })}

@@ -39,11 +39,13 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
       className="flex-row items-center gap-3 py-3">
       <IconTile {...ENTRY_STYLES[row.reason === 'homeLeave' ? 'home' : row.reason]} />
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
-          <Text variant="row" numberOfLines={2} className="shrink">
-            {text.reason}
-          </Text>
-          {row.isPlanned && <PlannedMark />}
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <View className="min-w-[55%] flex-1 flex-row flex-wrap items-center gap-x-2">
+            <Text variant="row" numberOfLines={2} className="shrink">
+              {text.reason}
+            </Text>
+            {row.isPlanned && <PlannedMark />}
+          </View>
           <Text
             variant="row"
             isTabular
@@ -52,16 +54,15 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
             {text.change}
           </Text>
         </View>
-        <View className="flex-row items-start gap-2">
-          <Text variant="caption" color="muted" className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <Text variant="caption" color="muted" className="min-w-[55%] flex-1">
             {text.workings}
           </Text>
-          <View className="flex-row items-center gap-1">
+          <View className="ml-auto flex-row items-center gap-1">
             {namesBalance && <Icon name={balanceStyle.icon} size={13} color={balanceStyle.tone} />}
             <Text
               variant="caption"
               isTabular
-              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               color={isDisplayedNegative(row.runningBalance) ? 'negative' : 'muted'}>
               {text.runningBalance}
             </Text>

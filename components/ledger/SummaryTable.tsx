@@ -1,5 +1,6 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Icon, Text } from '~/components/ui';
 import { BALANCE_STYLES } from '~/constants/entryStyles';
@@ -9,7 +10,10 @@ import type { BalanceSummary } from '~/hooks/ledger/usePeriodSummaries';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 
-const COLUMN_CLASSES = 'min-w-[76px] text-right';
+type AmountField = Exclude<keyof BalanceSummary, 'balance' | 'includesOpening'>;
+
+const COLUMN_CLASS = 'min-w-[76px]';
+const LINE_TEXT_CLASSES = 'text-[14px] leading-[20px]';
 
 interface SummaryTableProps {
   /** One column for each summary. */
@@ -18,105 +22,82 @@ interface SummaryTableProps {
 }
 
 export function SummaryTable({ summaries, closingLabel }: SummaryTableProps): ReactElement {
-  const { formatAmount, formatChange } = useFormat();
-  const hasColumns = summaries.length > 1;
   const { balance, includesOpening } = summaries[0]!;
-
-  const lines = [
-    {
-      field: 'broughtForward',
-      labelKey: includesOpening ? 'opening' : 'broughtForward',
-      isOptional: false,
-    },
-    {
-      field: 'earned',
-      labelKey: balance === 'vacation' ? 'credited' : 'earned',
-      isOptional: false,
-    },
-    { field: 'used', labelKey: 'used', isOptional: false },
-    { field: 'cashedOut', labelKey: 'cashedOut', isOptional: true },
-    { field: 'adjusted', labelKey: 'adjusted', isOptional: true },
-  ] as const;
-
-  function describeLine(label: string, values: string[]): string {
-    const namedValues = summaries.map(
-      (summary, index) => `${t(`common.${summary.balance}`)} ${values[index]}`
-    );
-    return `${label}: ${(hasColumns ? namedValues : values).join(', ')}`;
-  }
-
-  const closingValues = summaries.map((summary) => formatAmount(summary.closingBalance));
+  const firstLabel = t(
+    includesOpening ? 'ledger.summary.opening' : 'ledger.summary.broughtForward'
+  );
+  const earnedLabel = t(
+    balance === 'vacation' ? 'ledger.summary.credited' : 'ledger.summary.earned'
+  );
+  const occasionalFields = (['cashedOut', 'adjusted'] as const).filter((field) =>
+    summaries.some((summary) => summary[field] !== 0)
+  );
 
   return (
     <View className="gap-1 pb-1">
-      {hasColumns && <ColumnHeadings summaries={summaries} />}
-      {lines
-        .filter(
-          ({ field, isOptional }) =>
-            !isOptional || summaries.some((summary) => summary[field] !== 0)
-        )
-        .map(({ field, labelKey }) => {
-          const label = t(`ledger.summary.${labelKey}`);
-          const formatValue = field === 'broughtForward' ? formatAmount : formatChange;
-          const values = summaries.map((summary) => formatValue(summary[field]));
-          return (
-            <Line
-              key={field}
-              accessibleName={describeLine(label, values)}
-              label={
-                <Text color="muted" className="shrink text-[14px] leading-[20px]">
-                  {label}
-                </Text>
-              }>
-              {values.map((value, index) => (
-                <Text
-                  key={index}
-                  variant="label"
-                  isTabular
-                  maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-                  className={`${COLUMN_CLASSES} text-[14px] leading-[20px]`}>
-                  {value}
-                </Text>
-              ))}
-            </Line>
-          );
-        })}
+      {summaries.length > 1 && <ColumnHeadings summaries={summaries} />}
+      <SummaryLine summaries={summaries} field="broughtForward" label={firstLabel} />
+      <SummaryLine summaries={summaries} field="earned" label={earnedLabel} />
+      <SummaryLine summaries={summaries} field="used" label={t('ledger.summary.used')} />
+      {occasionalFields.map((field) => (
+        <SummaryLine
+          key={field}
+          summaries={summaries}
+          field={field}
+          label={t(`ledger.summary.${field}`)}
+        />
+      ))}
       <View className="my-1 border-t border-text/10" />
-      <Line
-        accessibleName={describeLine(closingLabel, closingValues)}
-        label={
-          <Text variant="row" className="shrink font-semibold">
-            {closingLabel}
-          </Text>
-        }>
-        {summaries.map((summary, index) => (
-          <Text
-            key={summary.balance}
-            variant={hasColumns ? 'heading' : 'figure'}
-            color={isDisplayedNegative(summary.closingBalance) ? 'negative' : 'text'}
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
-            className={`${COLUMN_CLASSES} font-bold`}>
-            {closingValues[index]}
-          </Text>
-        ))}
-      </Line>
+      <SummaryLine summaries={summaries} field="closingBalance" label={closingLabel} />
     </View>
   );
 }
 
-function Line({
-  accessibleName,
-  label,
-  children,
-}: PropsWithChildren<{ accessibleName: string; label: ReactElement }>): ReactElement {
+interface SummaryLineProps {
+  summaries: BalanceSummary[];
+  field: AmountField;
+  label: string;
+}
+
+function SummaryLine({ summaries, field, label }: SummaryLineProps): ReactElement {
+  const { formatAmount, formatChange } = useFormat();
+  const isTotal = field === 'closingBalance';
+  const hasColumns = summaries.length > 1;
+  const formatValue = isTotal || field === 'broughtForward' ? formatAmount : formatChange;
+  const spokenValues = summaries.map(({ balance, [field]: amount }) =>
+    hasColumns ? `${t(`common.${balance}`)} ${formatValue(amount)}` : formatValue(amount)
+  );
+  const totalClasses = hasColumns ? 'font-bold text-[18px] leading-[26px] tracking-normal' : '';
+
   return (
     <View
       accessible
       role="group"
-      aria-label={accessibleName}
+      aria-label={`${label}: ${spokenValues.join(', ')}`}
       className="flex-row flex-wrap items-center">
-      {label}
-      <View className="ml-auto flex-row gap-2">{children}</View>
+      <Text
+        color={isTotal ? 'text' : 'muted'}
+        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        className={twMerge('min-w-20 flex-1', isTotal ? 'font-semibold' : LINE_TEXT_CLASSES)}>
+        {label}
+      </Text>
+      <View className="ml-auto flex-row gap-2">
+        {summaries.map(({ balance, [field]: amount }) => (
+          <Text
+            key={balance}
+            variant={isTotal ? 'figure' : 'label'}
+            color={isTotal && isDisplayedNegative(amount) ? 'negative' : 'text'}
+            isTabular={!isTotal}
+            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            className={twMerge(
+              COLUMN_CLASS,
+              'text-right',
+              isTotal ? totalClasses : LINE_TEXT_CLASSES
+            )}>
+            {formatValue(amount)}
+          </Text>
+        ))}
+      </View>
     </View>
   );
 }
@@ -126,7 +107,9 @@ function ColumnHeadings({ summaries }: { summaries: BalanceSummary[] }): ReactEl
   return (
     <View aria-hidden className="flex-row justify-end gap-2">
       {summaries.map(({ balance }) => (
-        <View key={balance} className="min-w-[76px] flex-row items-center justify-end gap-1">
+        <View
+          key={balance}
+          className={twMerge(COLUMN_CLASS, 'flex-row items-center justify-end gap-1')}>
           <Icon
             name={BALANCE_STYLES[balance].icon}
             size={13}

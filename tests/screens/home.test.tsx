@@ -124,7 +124,7 @@ describe('safe to cash out', () => {
       }),
     });
 
-    expect(screen.getByText(/would dip to −4\.00 on 14 Mar/)).toBeOnTheScreen();
+    expect(screen.getByText(/Cash it all out and you dip to −4\.00 on 14 Mar/)).toBeOnTheScreen();
   });
 });
 
