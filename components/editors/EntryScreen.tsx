@@ -3,6 +3,7 @@ import { FormProvider } from 'react-hook-form';
 
 import { FormScreen } from '~/components/forms';
 import { Banner, type FigureProps } from '~/components/ui';
+import { isDisplayedNegative } from '~/domain/amounts';
 import type { EntryPreview } from '~/domain/editing/previews';
 import type { EntryRecordType } from '~/domain/editing/schemas';
 import type { BalanceKind } from '~/domain/ledger';
@@ -89,7 +90,7 @@ function listResults(
     {
       label: t('editors.results.balanceOn', { balance, date: format.formatDate(result.day) }),
       value: format.formatAmount(result.balance),
-      color: result.balance < 0 ? 'negative' : 'text',
+      color: isDisplayedNegative(result.balance) ? 'negative' : 'text',
     },
   ];
 }

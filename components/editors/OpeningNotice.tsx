@@ -7,7 +7,11 @@ import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 
 /** Says when an entry precedes the opening payslip, or adds earlier vacation credits. */
-export function OpeningNotice({ preview }: { preview: EntryPreview | null }): ReactElement | null {
+export function OpeningNotice({
+  preview,
+}: {
+  preview: Pick<EntryPreview, 'opening'> | null;
+}): ReactElement | null {
   const { formatAmount, formatDate } = useFormat();
   const opening = preview?.opening;
   if (opening?.uncountedRange) {

@@ -55,8 +55,14 @@ export function useEntryEditor<Type extends EntryRecordType>(
   const isWriting = editor.status === 'saving' || editor.status === 'saved';
 
   const createDraft = useCallback(
-    (draftFields: EntryFields<Type>) =>
-      ({ recordType, record: { ...draftFields, id: recordId, deleted: false } }) as EntryDraft,
+    (draftFields: EntryFields<Type>) => {
+      const draft = {
+        ...(draftFields as EntryFields<EntryRecordType>),
+        id: recordId,
+        deleted: false,
+      };
+      return { recordType, record: draft } as EntryDraft;
+    },
     [recordType, recordId]
   );
 

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { ActivityKindTiles } from '~/components/editors/range/ActivityKindTiles';
 import { RangeScreen } from '~/components/editors/range/RangeScreen';
 import { Field } from '~/components/forms';
-import { ChoiceList, ChoicePills } from '~/components/ui';
-import { ACTIVITY_EFFECTS, ACTIVITY_KINDS } from '~/domain/editing/schemas';
+import { SegmentedControl } from '~/components/ui';
+import { ACTIVITY_EFFECTS } from '~/domain/editing/schemas';
 import { getRememberedEffect } from '~/domain/editing/suggestions';
 import type { EntrySource } from '~/hooks/editors/useEntryEditor';
 import { useRangeEditor } from '~/hooks/editors/useRangeEditor';
@@ -28,15 +29,21 @@ export function ActivityForm(source: EntrySource<'activity'>): ReactElement {
   }
 
   const kindControl = (
-    <ChoicePills
-      label={t('editors.activity.kind')}
-      choices={ACTIVITY_KINDS.map((value) => ({
-        value,
-        label: t(`common.entryKinds.${value}`),
-      }))}
-      value={kind.value}
-      onChange={changeKind}
-    />
+    <>
+      <ActivityKindTiles value={kind.value} onChange={changeKind} />
+      <Field
+        label={t('editors.activity.effect')}
+        hint={t(`editors.activity.effectHints.${effect.value}`)}>
+        <SegmentedControl
+          {...effect}
+          label={t('editors.activity.effect')}
+          choices={ACTIVITY_EFFECTS.map((value) => ({
+            value,
+            label: t(`editors.activity.effects.${value}`),
+          }))}
+        />
+      </Field>
+    </>
   );
 
   return (
@@ -45,18 +52,7 @@ export function ActivityForm(source: EntrySource<'activity'>): ReactElement {
       effect={effect.value}
       balance="daysOff"
       presetDayCounts={PRESET_DAY_COUNTS}
-      kindControl={kindControl}>
-      <Field label={t('editors.activity.effect')} hint={t('editors.activity.effectHint')}>
-        <ChoiceList
-          {...effect}
-          label={t('editors.activity.effect')}
-          choices={ACTIVITY_EFFECTS.map((value) => ({
-            value,
-            label: t(`editors.activity.effects.${value}`),
-            caption: t(`editors.activity.effectCaptions.${value}`),
-          }))}
-        />
-      </Field>
-    </RangeScreen>
+      kindControl={kindControl}
+    />
   );
 }

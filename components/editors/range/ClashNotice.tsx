@@ -6,7 +6,7 @@ import { ENTRY_STYLES } from '~/constants/entryStyles';
 import type { RoomEffect } from '~/domain/planning/makeRoom';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
-import { describeClash, describeEntry } from '~/locales/entryText';
+import { describeEntry } from '~/locales/entryText';
 
 const MAX_LISTED_EFFECTS = 4;
 
@@ -18,18 +18,10 @@ interface ClashNoticeProps {
 
 /** Names the clashing entries, and shows what making room would leave of each. */
 export function ClashNotice({ effects, onMakeRoom }: ClashNoticeProps): ReactElement {
-  const format = useFormat();
-  const onlyEffect = effects.length === 1 ? effects[0] : undefined;
+  const action = effects.length === 1 ? effects[0]!.action : 'many';
   const unlistedCount = effects.length - MAX_LISTED_EFFECTS;
   return (
-    <Banner
-      tone="negative"
-      title={
-        onlyEffect
-          ? describeClash(onlyEffect.entry, format)
-          : t('editors.clash.manyTitle', { count: effects.length })
-      }
-      message={t('editors.clash.message')}>
+    <Banner tone="negative" title={t('editors.clash.heading')} message={t('editors.clash.message')}>
       <View className="rounded-xl bg-background px-3 pb-3">
         {effects.slice(0, MAX_LISTED_EFFECTS).map((effect) => (
           <RoomEffectRow key={effect.entry.record.id} effect={effect} />
@@ -42,7 +34,7 @@ export function ClashNotice({ effects, onMakeRoom }: ClashNoticeProps): ReactEle
         <Button
           isCompact
           variant="tinted"
-          label={t(`editors.clash.actions.${onlyEffect?.action ?? 'many'}`)}
+          label={t(`editors.clash.actions.${action}`)}
           onPress={onMakeRoom}
         />
       </View>

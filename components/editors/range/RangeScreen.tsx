@@ -9,10 +9,12 @@ import { OpeningNotice } from '~/components/editors/OpeningNotice';
 import { Banner } from '~/components/ui';
 import type { RangeRecordType } from '~/domain/editing/schemas';
 import type { BalanceKind, DatedBalance } from '~/domain/ledger';
+import type { RoomEffect } from '~/domain/planning/makeRoom';
 import type { RangeEditor } from '~/hooks/editors/useRangeEditor';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
-import { getBalanceLabel } from '~/locales/entryText';
+import { describeClash, getBalanceLabel } from '~/locales/entryText';
+import type { Formatter } from '~/services/locale/formatter';
 
 interface RangeScreenProps<Type extends RangeRecordType>
   extends PropsWithChildren, ResultLabels, LengthOptions {
@@ -34,11 +36,11 @@ export function RangeScreen<Type extends RangeRecordType>({
   link,
   children,
 }: RangeScreenProps<Type>): ReactElement {
+  const format = useFormat();
   const { preview, isNew, getLiveError, makeRoomAndSave } = rangeEditor;
   const recordType: RangeRecordType = rangeEditor.recordType;
   const entry = preview?.entry ?? null;
-  const hasClash = !!preview?.roomEffects.length;
-  const clashReason = hasClash ? t('editors.clash.footer') : undefined;
+  const roomEffects = preview?.roomEffects ?? [];
 
   return (
     <EntryScreen
@@ -46,7 +48,7 @@ export function RangeScreen<Type extends RangeRecordType>({
       preview={entry}
       effect={effect}
       balance={balance}
-      blockedReason={preview ? clashReason : t('editors.checkDates')}>
+      blockedReason={preview ? describeClashes(roomEffects, format) : t('editors.checkDates')}>
       {kindControl}
       <RangeFields
         recordType={recordType}
@@ -56,7 +58,7 @@ export function RangeScreen<Type extends RangeRecordType>({
         presetDayCounts={presetDayCounts}
         lastDayCount={lastDayCount}
       />
-      {hasClash && <ClashNotice effects={preview.roomEffects} onMakeRoom={makeRoomAndSave} />}
+      {roomEffects.length > 0 && <ClashNotice effects={roomEffects} onMakeRoom={makeRoomAndSave} />}
       {children}
       {entry?.negativeClose && entry.change < 0 && (
         <NegativeCloseWarning balance={balance} close={entry.negativeClose} />
@@ -66,6 +68,13 @@ export function RangeScreen<Type extends RangeRecordType>({
       {link}
     </EntryScreen>
   );
+}
+
+function describeClashes(effects: RoomEffect[], format: Formatter): string | undefined {
+  if (effects.length > 1) {
+    return t('editors.clash.manyTitle', { count: effects.length });
+  }
+  return effects[0] && describeClash(effects[0].entry, format);
 }
 
 function NegativeCloseWarning({
