@@ -69,6 +69,7 @@ export function createDateFormatter(locale: DeviceLocale, currentYear: number): 
   } as const;
   const formatClockTime = createFormat(clockOptions);
   const formatDate = createDateFormat({ day: 'numeric', month: 'short' });
+  const formatDayAndMonth = createDayFormat({ day: 'numeric', month: 'short' });
   const isDayBeforeMonth = once(() =>
     formatDate(fromDateParts(currentYear, 1, 25)).startsWith('25')
   );
@@ -82,7 +83,8 @@ export function createDateFormatter(locale: DeviceLocale, currentYear: number): 
     if (start.year === end.year && start.month === end.month && isDayBeforeMonth()) {
       return `${start.dayOfMonth}–${formatDate(endDay)}`;
     }
-    return `${formatDate(startDay)} – ${formatDate(endDay)}`;
+    const formatStart = start.year === end.year ? formatDayAndMonth : formatDate;
+    return `${formatStart(startDay)} – ${formatDate(endDay)}`;
   }
 
   return {
