@@ -35,7 +35,7 @@ interface Fixtures {
   consoleProblems: string[];
   openApp(options?: OpenOptions): Promise<User>;
   /** Signs `user` in on a second browser context. */
-  openSecondDevice(user: User, now?: string): Promise<Page>;
+  openSecondDevice(user: Pick<User, 'email'>, now?: string): Promise<Page>;
   capture(name: string, options?: CaptureOptions): Promise<void>;
 }
 
@@ -52,7 +52,7 @@ async function startDevice(page: Page, now: string, consoleProblems: string[]) {
   await setClock(page, now);
 }
 
-async function signInAndSync(page: Page, user: User) {
+async function signInAndSync(page: Page, user: Pick<User, 'email'>) {
   await page.goto('/auth/sign-in');
   await signIn(page, user.email);
   await page.waitForURL((url) => ['/', '/setup'].includes(url.pathname));
