@@ -40,7 +40,7 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
       <IconTile {...ENTRY_STYLES[row.reason === 'homeLeave' ? 'home' : row.reason]} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-start gap-x-2">
-          <View className="min-w-[55%] flex-1 flex-row flex-wrap items-center gap-x-2">
+          <View className="min-w-[120px] flex-1 flex-row flex-wrap items-center gap-x-2">
             <Text variant="row" numberOfLines={2} className="shrink">
               {text.reason}
             </Text>
@@ -55,7 +55,7 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
           </Text>
         </View>
         <View className="flex-row flex-wrap items-start gap-x-2">
-          <Text variant="caption" color="muted" className="min-w-[55%] flex-1">
+          <Text variant="caption" color="muted" className="min-w-[50%] flex-1">
             {text.workings}
           </Text>
           <View className="ml-auto flex-row items-center gap-1">

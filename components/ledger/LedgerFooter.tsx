@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyState, Text } from '~/components/ui';
+import { Banner, Button, Text } from '~/components/ui';
 import { useLedger } from '~/hooks/useLedger';
 import { t } from '~/locales';
 
@@ -17,21 +17,27 @@ export function LedgerFooter({ isListEmpty, onShowAllPeriods }: LedgerFooterProp
   return (
     <>
       {isFirstUse && (
-        <EmptyState
-          icon="text-box-outline"
+        <Banner
+          tone="muted"
           title={t('ledger.firstUse.title')}
           message={t('ledger.firstUse.message')}>
-          <Button label={t('ledger.firstUse.action')} onPress={() => router.push('/trips/add')} />
-        </EmptyState>
+          <Button
+            isCompact
+            label={t('ledger.firstUse.action')}
+            onPress={() => router.push('/trips/add')}
+          />
+        </Banner>
       )}
       {isListEmpty && !isFirstUse && (
-        <EmptyState
-          icon="text-box-outline"
-          tone="muted"
-          title={t('ledger.empty.title')}
-          message={t('ledger.empty.message')}>
-          <Button variant="outlined" label={t('ledger.empty.action')} onPress={onShowAllPeriods} />
-        </EmptyState>
+        <Banner tone="muted" title={t('ledger.empty.title')} message={t('ledger.empty.message')}>
+          <Button
+            isCompact
+            variant="outlined"
+            label={t('ledger.empty.action')}
+            className="bg-background"
+            onPress={onShowAllPeriods}
+          />
+        </Banner>
       )}
       <Text variant="caption" color="muted" className="mt-3 px-2 text-center">
         {t('common.disclaimer')}

@@ -38,7 +38,7 @@ function renderLedger(query = '') {
 function listRowNames() {
   return screen
     .getAllByRole('button', { name: /, (Days off|Vacation) −?\d/ })
-    .map((row) => row.props.accessibilityLabel);
+    .map((row) => row.props.accessibilityLabel.replace(/\s/g, ' '));
 }
 
 describe('rows', () => {
