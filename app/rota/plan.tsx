@@ -2,8 +2,8 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { RotaForm } from '~/components/planning/rota/RotaForm';
+import type { RotaPrefill } from '~/domain/planning/rotaForm';
 
 export default function PlanRotaRoute(): ReactElement {
-  const { preset } = useLocalSearchParams<{ preset?: string }>();
-  return <RotaForm presetId={preset} />;
+  return <RotaForm prefill={useLocalSearchParams<RotaPrefill>()} />;
 }

@@ -5,15 +5,16 @@ import { ListRow } from '~/components/ui';
 import { type DayNumber, getDayInTimeZone, toIsoDate } from '~/domain/dates';
 import { useCheckStatus } from '~/hooks/payslip/useCheckStatus';
 import { usePayslipName } from '~/hooks/payslip/usePayslipName';
-import { useAccount } from '~/hooks/useAccount';
 import { useFormat } from '~/hooks/useFormat';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 /** A list row with the state of one closed period's payslip check. It opens the check. */
 export function CheckStatusRow({ closeDay }: { closeDay: DayNumber }): ReactElement {
   const router = useRouter();
-  const { timeZone } = useAccount().profile;
-  const { formatChange, formatDate } = useFormat();
+  const timeZone = useTimeZone();
+  const { formatAmount, formatDate } = useFormat();
   const status = useCheckStatus(closeDay);
   const name = usePayslipName(closeDay);
 
@@ -29,9 +30,9 @@ export function CheckStatusRow({ closeDay }: { closeDay: DayNumber }): ReactElem
     }
     if (status.state === 'differs') {
       const differences = status.differences.map(({ balance, difference }) =>
-        t('payslip.row.difference', {
-          balance: t(`common.${balance}`),
-          difference: formatChange(difference),
+        t(difference > 0 ? 'payslip.row.higher' : 'payslip.row.lower', {
+          balance: getBalanceLabel(balance),
+          amount: formatAmount(Math.abs(difference)),
         })
       );
       return {

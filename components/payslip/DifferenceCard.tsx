@@ -6,6 +6,7 @@ import type { Cause } from '~/domain/payslip/causeCandidates';
 import type { ExplainedComparison } from '~/hooks/payslip/usePayslipForm';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 interface DifferenceCardProps {
   comparison: ExplainedComparison;
@@ -16,7 +17,7 @@ interface DifferenceCardProps {
 export function DifferenceCard({ comparison, onAdjust }: DifferenceCardProps): ReactElement {
   const { formatAmount, formatChange } = useFormat();
   const { difference, causes, isExact } = comparison;
-  const balance = t(`common.${comparison.balance}`);
+  const balance = getBalanceLabel(comparison.balance);
   const amount = formatChange(difference);
   const isPayrollLate =
     isExact && causes.every(({ days, code }) => days === null && code !== 'carriedOver');

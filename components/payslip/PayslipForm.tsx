@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 
 import { DifferenceCard } from './DifferenceCard';
+import { LaterEditBanner } from './LaterEditBanner';
 import { PeriodCard } from './PeriodCard';
 
-import { FormScreen, NumberField, TextField } from '~/components/forms';
-import { Banner, type FigureProps } from '~/components/ui';
+import { NoteField } from '~/components/editors/NoteField';
+import { FormScreen, NumberField } from '~/components/forms';
+import type { FigureProps } from '~/components/ui';
 import type { DayNumber } from '~/domain/dates';
 import type { BalanceKind } from '~/domain/ledger';
 import { BALANCE_KINDS } from '~/domain/payslip/comparison';
@@ -13,6 +16,7 @@ import { useField } from '~/hooks/forms/useField';
 import { usePayslipForm } from '~/hooks/payslip/usePayslipForm';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 interface PayslipFormProps {
   closeDay: DayNumber;
@@ -20,20 +24,23 @@ interface PayslipFormProps {
 }
 
 export function PayslipForm({ closeDay, laterEdit }: PayslipFormProps): ReactElement {
-  const { formatChange, formatDate } = useFormat();
+  const { formatChange } = useFormat();
   const form = usePayslipForm(closeDay);
-  const daysOff = useField(form.control, 'daysOff');
-  const vacation = useField(form.control, 'vacation');
-  const note = useField(form.control, 'note');
+  const daysOff = useField(form.fields.control, 'daysOff');
+  const vacation = useField(form.fields.control, 'vacation');
   const differences = form.comparisons.filter((comparison) => comparison.difference !== 0);
 
   function getResult(balance: BalanceKind): FigureProps {
-    const label = t(`common.${balance}`);
+    const label = getBalanceLabel(balance);
     const comparison = form.comparisons.find((candidate) => candidate.balance === balance);
     if (!comparison) return { label, value: t('payslip.notEntered'), color: 'muted' };
     return comparison.difference === 0
       ? { label, value: t('payslip.matches'), color: 'positive' }
-      : { label, value: formatChange(comparison.difference), color: 'warning' };
+      : {
+          label: t(`payslip.differsBy.${balance}`),
+          value: formatChange(comparison.difference),
+          color: 'warning',
+        };
   }
 
   return (
@@ -46,17 +53,7 @@ export function PayslipForm({ closeDay, laterEdit }: PayslipFormProps): ReactEle
       isDeletedElsewhere={form.isDeletedElsewhere}
       onSave={form.saveCheck}
       onDelete={form.isNew ? undefined : form.deleteCheck}>
-      {laterEdit && (
-        <Banner
-          tone="warning"
-          icon="history"
-          title={t('payslip.laterEdit.title')}
-          message={t('payslip.laterEdit.message', {
-            record: t(`payslip.laterEdit.records.${laterEdit.recordType}`),
-            date: formatDate(laterEdit.day),
-          })}
-        />
-      )}
+      {laterEdit && differences.length > 0 && <LaterEditBanner edit={laterEdit} />}
       <PeriodCard closeDay={closeDay} caption={t('payslip.summary.atClose')} />
       <NumberField
         label={t('payslip.fields.daysOff')}
@@ -78,12 +75,9 @@ export function PayslipForm({ closeDay, laterEdit }: PayslipFormProps): ReactEle
           onAdjust={() => form.saveAndAdjust(comparison)}
         />
       ))}
-      <TextField
-        label={t('common.note')}
-        placeholder={t('payslip.notePlaceholder')}
-        multiline
-        {...note}
-      />
+      <FormProvider {...form.fields}>
+        <NoteField placeholder={t('payslip.notePlaceholder')} />
+      </FormProvider>
     </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import type { DayNumber } from '~/domain/dates';
 import { BALANCE_KINDS } from '~/domain/payslip/comparison';
 import { usePayslipPeriod } from '~/hooks/payslip/usePayslipPeriod';
 import { useFormat } from '~/hooks/useFormat';
-import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 interface PeriodCardProps {
   closeDay: DayNumber;
@@ -27,11 +27,14 @@ export function PeriodCard({ closeDay, caption }: PeriodCardProps): ReactElement
           {caption}
         </Text>
       </View>
-      <View className="flex-row gap-3">
-        {BALANCE_KINDS.map((balance) => (
-          <View key={balance} className="flex-1">
-            <Figure label={t(`common.${balance}`)} value={formatAmount(period[balance])} />
-          </View>
+      <View className="flex-row gap-4">
+        {BALANCE_KINDS.map((balance, index) => (
+          <Figure
+            key={balance}
+            label={getBalanceLabel(balance)}
+            value={formatAmount(period[balance])}
+            isTrailing={index > 0}
+          />
         ))}
       </View>
     </Card>

@@ -10,17 +10,19 @@ import { type Band, sumBands } from '~/domain/calendar/bands';
 import { type DayRange, getDayCount } from '~/domain/dates';
 
 /** The shares of the strip's width that a band needs for its icon, and for its day count too. */
-const MIN_SHARE_FOR_ICON = 0.07;
-const MIN_SHARE_FOR_COUNT = 0.17;
+const MIN_SHARE_FOR_ICON = 0.06;
+const MIN_SHARE_FOR_COUNT = 0.125;
 
 interface BandStripProps {
   label: string;
   range: DayRange;
   bands: Band[];
+  /** The first and last bands continue outside `range`, so their day counts are not shown. */
+  isClipped?: boolean;
 }
 
 /** Draws `bands` to scale along `range`. */
-export function BandStrip({ label, range, bands }: BandStripProps): ReactElement {
+export function BandStrip({ label, range, bands, isClipped }: BandStripProps): ReactElement {
   const toPercent = (dayCount: number): DimensionValue =>
     `${(dayCount / getDayCount(range)) * 100}%`;
   return (
@@ -32,6 +34,7 @@ export function BandStrip({ label, range, bands }: BandStripProps): ReactElement
       {bands.map((band) => {
         const { icon, tone } = ENTRY_STYLES[band.kind];
         const dayCount = getDayCount(band);
+        const isAtEdge = band.startDay === range.startDay || band.endDay === range.endDay;
         const share = dayCount / getDayCount(range);
         return (
           <View
@@ -40,13 +43,13 @@ export function BandStrip({ label, range, bands }: BandStripProps): ReactElement
             style={{ left: toPercent(band.startDay - range.startDay), width: toPercent(dayCount) }}>
             <View
               className={twMerge(
-                'flex-1 flex-row items-center justify-center gap-1 rounded-lg',
+                'flex-1 flex-row items-center justify-center gap-0.5 rounded-lg',
                 band.kind === 'unlogged'
                   ? 'border border-dashed border-warning/60'
                   : TINT_CLASSES[tone]
               )}>
               {share >= MIN_SHARE_FOR_ICON && <Icon name={icon} size={15} color={tone} />}
-              {share >= MIN_SHARE_FOR_COUNT && (
+              {share >= MIN_SHARE_FOR_COUNT && !(isClipped && isAtEdge) && (
                 <Text variant="label" color={tone} allowFontScaling={false}>
                   {dayCount}
                 </Text>

@@ -1,4 +1,3 @@
-import { getEntryRange } from '~/domain/planning/dayEntries';
 import type { MoveProblem } from '~/domain/planning/moveCrewChange';
 import type { RotaProblem } from '~/domain/planning/planRota';
 import { t } from '~/locales';
@@ -9,10 +8,7 @@ import type { Formatter } from '~/services/locale/formatter';
 export function describeProblem(problem: RotaProblem | MoveProblem, format: Formatter): string {
   switch (problem.code) {
     case 'clash':
-      return t('planning.problems.clash', {
-        clash: describeClash(problem.entry, format),
-        range: format.formatDayRange(getEntryRange(problem.movedTrip)),
-      });
+      return describeClash(problem.entry, format);
     case 'noteTooLong':
       return t('planning.problems.noteTooLong', { entry: describeEntry(problem.entry, format) });
     default:

@@ -16,7 +16,7 @@ import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
 
 /** The days shown on either side of the trip and its time off. */
-const MARGIN_DAYS = 4;
+const MARGIN_DAYS = 3;
 
 export interface CycleSnapshot {
   /** The days-off balance at the end of the time off that follows the trip. */

@@ -9,7 +9,7 @@ import type { Account } from '~/types/records';
 
 export const CUSTOM_PRESET_ID = 'custom';
 
-const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patternDaysOutOfRange');
+export const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patternDaysOutOfRange');
 
 export const rotaFormSchema = z
   .object({
@@ -32,14 +32,22 @@ export const rotaFormSchema = z
 
 export type RotaFormValues = z.input<typeof rotaFormSchema>;
 
-/** Continues the logged rota for a year. A known `presetId` overrides the days on and off. */
+/** The route params that preselect a pattern: a preset's id, or custom days on and off. */
+export type RotaPrefill = { preset?: string; daysOn?: string; daysOff?: string };
+
+const customDaysSchema = z.object({ daysOn: patternDaysSchema, daysOff: patternDaysSchema });
+
+/** Continues the logged rota for a year. A valid `prefill` overrides the days on and off. */
 export function getDefaultRotaValues(
   account: Account,
   today: DayNumber,
-  presetId?: string
+  prefill: RotaPrefill
 ): RotaFormValues {
   const pattern = suggestPattern(account);
-  const { daysOn, daysOff } = ROTA_PRESETS.find(({ id }) => id === presetId) ?? pattern;
+  const { daysOn, daysOff } =
+    ROTA_PRESETS.find(({ id }) => id === prefill.preset) ??
+    customDaysSchema.safeParse(prefill).data ??
+    pattern;
   const preset = ROTA_PRESETS.find((other) => other.daysOn === daysOn && other.daysOff === daysOff);
   return {
     ...pattern,

@@ -25,7 +25,7 @@ test('a rota, a delay and a payslip check made offline reach a second device', a
   await getButton(page, 'Crew change moved').tap();
   await page.getByRole('radio', { name: 'Going out' }).tap();
   await getButton(page, 'One day later').tap();
-  await getButton(page, 'Move crew change').tap();
+  await getButton(page, 'Save new date').tap();
 
   await getButton(page, /^Check your February payslip/).tap();
   await page.getByRole('textbox', { name: 'Days off on your payslip' }).fill('3');

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Href, useRouter } from 'expo-router';
 import { useRef, useState } from 'react';
-import { type Control, useForm, useWatch } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { usePayslipName } from './usePayslipName';
 
@@ -36,7 +36,7 @@ import { t } from '~/locales';
 export type ExplainedComparison = BalanceComparison & LikelyCauses;
 
 interface PayslipForm {
-  control: Control<PayslipFormValues, unknown, PayslipFields>;
+  fields: UseFormReturn<PayslipFormValues, unknown, PayslipFields>;
   editor: Editor;
   /** One comparison for each balance that is currently typed as a valid number. */
   comparisons: ExplainedComparison[];
@@ -67,7 +67,7 @@ export function usePayslipForm(closeDay: DayNumber): PayslipForm {
 
   const formatFigure = (figure?: string | null): string =>
     figure ? formatExact(toAmount(figure)) : '';
-  const { control, formState, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(payslipFormSchema),
     values: {
       daysOff: formatFigure(check?.daysOff),
@@ -76,6 +76,7 @@ export function usePayslipForm(closeDay: DayNumber): PayslipForm {
     },
     resetOptions: { keepDirtyValues: true },
   });
+  const { control, formState, handleSubmit } = form;
   const nextHrefRef = useRef<Href | null>(null);
   const editor = useEditor({
     isDirty: formState.isDirty,
@@ -125,7 +126,7 @@ export function usePayslipForm(closeDay: DayNumber): PayslipForm {
   }
 
   return {
-    control,
+    fields: form,
     editor,
     comparisons,
     isNew: check === null,

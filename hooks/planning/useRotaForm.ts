@@ -16,6 +16,7 @@ import {
   getDefaultRotaValues,
   rotaFormSchema,
   type RotaFormValues,
+  type RotaPrefill,
 } from '~/domain/planning/rotaForm';
 import { type Editor, useEditor } from '~/hooks/forms/useEditor';
 import { useFormat } from '~/hooks/useFormat';
@@ -40,13 +41,13 @@ interface RotaForm {
   savePlan(): Promise<void>;
 }
 
-export function useRotaForm(presetId: string | undefined): RotaForm {
+export function useRotaForm(prefill: RotaPrefill): RotaForm {
   const currentLedger = useLedger();
   const { createId } = useServices();
   const { formatDate, locale } = useFormat();
   const saveWithUndo = useSaveWithUndo();
   const [defaultValues] = useState(() =>
-    getDefaultRotaValues(currentLedger.account, currentLedger.today, presetId)
+    getDefaultRotaValues(currentLedger.account, currentLedger.today, prefill)
   );
   const { control, formState, handleSubmit } = useForm({
     defaultValues,

@@ -143,6 +143,15 @@ describe('a saved check', () => {
     expect(screen.getByText(/^The trip from 26 Feb was saved after this check/)).toBeOnTheScreen();
   });
 
+  test('leads to the edit that broke the match', async () => {
+    const app = await renderAfterClose({ payslipChecks: [check], url: MARCH_URL });
+    await writeFromOtherDevice(app, 'trip', { ...trip, travelBackDays: 0 });
+
+    await press('Open the trip');
+
+    expect(screen).toHavePathname(`/trips/${trip.id}/edit`);
+  });
+
   test('stays flagged after the next period has closed', async () => {
     const payslipChecks = [{ ...check, daysOff: '5' }];
     await renderAfterClose({ payslipChecks, now: '2027-04-28T12:00:00Z' });

@@ -59,7 +59,7 @@ describe('Plan rota', () => {
     expect(
       screen.getByLabelText('Cycle 2, 14 Apr – 18 May, change −7.00, balance −14.00')
     ).toBeOnTheScreen();
-    expect(screen.getByLabelText('Lowest, on 28 Mar 2028: −77.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Lowest, 28 Mar 2028: −77.00')).toBeOnTheScreen();
   });
 
   test('gives the break-even rate of a plan that goes below zero', async () => {
@@ -84,7 +84,7 @@ describe('Plan rota', () => {
 
     await pickDate(FIRST_DAY, '2027-02-20');
 
-    expect(screen.getByText(/25 Feb/)).toBeOnTheScreen();
+    expect(screen.getByText('Already on your payslip')).toBeOnTheScreen();
   });
 
   test('saves a custom pattern with travel taken from the days on', async () => {
@@ -98,6 +98,12 @@ describe('Plan rota', () => {
     await press('Save rota');
 
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-20 2027-03-24');
+  });
+
+  test('starts with the custom pattern that Setup passes', async () => {
+    await renderApp({ url: '/rota/plan?daysOn=10&daysOff=5' });
+
+    expect(screen.getByText('Each cycle is 10 days away, then 5 days at home.')).toBeOnTheScreen();
   });
 
   test('explains an invalid number of days', async () => {
@@ -208,7 +214,7 @@ describe('Crew change moved', () => {
 
     await press('Crew change moved');
     await press('One day later');
-    await press('Move crew change');
+    await press('Save new date');
 
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-16');
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-17 2027-04-04');
@@ -220,7 +226,7 @@ describe('Crew change moved', () => {
     await press('Crew change moved');
     await press('One day later');
     await choose(/^My whole rota moves/);
-    await press('Move crew change');
+    await press('Save new date');
 
     expect(listDates(app.getServerAccount().trips)[1]).toBe('2027-04-07 2027-04-20');
   });
@@ -253,14 +259,23 @@ describe('Crew change moved', () => {
     await renderApp({ account: buildRotaAccount({ leaves: [], activities: [course] }), url });
 
     expect(screen.getByText(/^Clashes with your training.*15–17 Mar/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Move crew change' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Save new date' })).toBeDisabled();
+  });
+
+  test('leads from a clash to the entry that blocks the move', async () => {
+    const course = buildActivity({ startDate: '2027-03-15', endDate: '2027-03-17' });
+    await renderApp({ account: buildRotaAccount({ leaves: [], activities: [course] }), url });
+
+    await press('Edit that entry');
+
+    expect(screen).toHavePathname(`/activities/${course.id}/edit`);
   });
 
   test('a move made offline can be undone after it has synced', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
     await setOnline(app, false);
     await press('Crew change moved');
-    await press('Move crew change');
+    await press('Save new date');
     await setOnline(app, true);
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-15');
 

@@ -26,6 +26,7 @@ export function MoveChanges({ preview }: { preview: MovePreview }): ReactElement
             label={t(`planning.move.${side}`)}
             range={preview.range}
             bands={preview[side].bands}
+            isClipped
           />
         </View>
       ))}

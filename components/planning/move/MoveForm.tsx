@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ClashAdvice } from './ClashAdvice';
 import { MoveChanges } from './MoveChanges';
 import { OffsetStepper } from './OffsetStepper';
 
@@ -28,15 +29,14 @@ export function MoveForm({ trip }: { trip: Trip }): ReactElement {
   const format = useFormat();
   const { editor, move, plannedDay, outcome, changeValues, saveMove } = useMoveForm(trip);
   const preview = outcome.status === 'ready' ? outcome.preview : undefined;
+  const problem = outcome.status === 'blocked' ? outcome.problem : undefined;
 
   return (
     <FormScreen
       title={t('planning.move.title')}
       editor={editor}
       results={preview && listResults(preview, format)}
-      footerError={
-        outcome.status === 'blocked' ? describeProblem(outcome.problem, format) : undefined
-      }
+      footerError={problem && describeProblem(problem, format)}
       isSaveDisabled={!preview}
       saveLabel={t('planning.move.save')}
       onSave={saveMove}>
@@ -54,7 +54,7 @@ export function MoveForm({ trip }: { trip: Trip }): ReactElement {
       <DateField
         label={t(`planning.move.newDate.${move.edge}`)}
         value={toIsoDate(plannedDay + move.offsetDays)}
-        isInvalid={outcome.status === 'blocked'}
+        isInvalid={problem !== undefined}
         onChange={(date) => changeValues({ offsetDays: toDayNumber(date) - plannedDay })}
       />
       <Field label={t('planning.move.mode')}>
@@ -65,6 +65,7 @@ export function MoveForm({ trip }: { trip: Trip }): ReactElement {
           onChange={(mode) => changeValues({ mode })}
         />
       </Field>
+      {problem?.code === 'clash' && <ClashAdvice {...problem} />}
       {preview?.negativeClose && (
         <Banner
           tone="warning"

@@ -9,7 +9,7 @@ import type { RotaControl } from '~/hooks/planning/useRotaForm';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 
-const MONTH_COUNTS = [3, 6, 12, 24, 36];
+const MONTH_COUNTS = [6, 12, 24, 36];
 
 interface LengthFieldProps {
   control: RotaControl;

@@ -2,24 +2,27 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Field, NumberField } from '~/components/forms';
-import { ChoicePills } from '~/components/ui';
+import { type Choice, ChoicePills } from '~/components/ui';
 import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
 import { ROTA_PRESETS } from '~/domain/planning/rotaPattern';
 import { useField } from '~/hooks/forms/useField';
 import type { RotaControl } from '~/hooks/planning/useRotaForm';
 import { t } from '~/locales';
 
-export function PatternFields({ control }: { control: RotaControl }): ReactElement {
-  const presetId = useField(control, 'presetId');
-  const daysOn = useField(control, 'daysOn');
-  const daysOff = useField(control, 'daysOff');
-  const choices = [
+export function listPresetChoices(): Choice<string>[] {
+  return [
     ...ROTA_PRESETS.map(({ id, unit }) => ({
       value: id,
       label: unit === 'days' ? t('planning.rota.presetInDays', { id }) : id,
     })),
     { value: CUSTOM_PRESET_ID, label: t('planning.rota.custom') },
   ];
+}
+
+export function PatternFields({ control }: { control: RotaControl }): ReactElement {
+  const presetId = useField(control, 'presetId');
+  const daysOn = useField(control, 'daysOn');
+  const daysOff = useField(control, 'daysOff');
 
   function choosePreset(id: string): void {
     presetId.onChange(id);
@@ -35,7 +38,7 @@ export function PatternFields({ control }: { control: RotaControl }): ReactEleme
       <Field label={t('planning.rota.pattern')}>
         <ChoicePills
           label={t('planning.rota.pattern')}
-          choices={choices}
+          choices={listPresetChoices()}
           value={presetId.value}
           onChange={choosePreset}
         />

@@ -15,15 +15,16 @@ import { describeProblem } from '~/components/planning/describeProblem';
 import type { FigureProps } from '~/components/ui';
 import { isDisplayedNegative } from '~/domain/amounts';
 import type { RotaPreview } from '~/domain/planning/previewRota';
+import type { RotaPrefill } from '~/domain/planning/rotaForm';
 import { useField } from '~/hooks/forms/useField';
 import { type RotaOutcome, useRotaForm } from '~/hooks/planning/useRotaForm';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 import type { Formatter } from '~/services/locale/formatter';
 
-export function RotaForm({ presetId }: { presetId?: string }): ReactElement {
+export function RotaForm({ prefill }: { prefill: RotaPrefill }): ReactElement {
   const format = useFormat();
-  const { control, editor, outcome, hasExistingEntries, savePlan } = useRotaForm(presetId);
+  const { control, editor, outcome, hasExistingEntries, savePlan } = useRotaForm(prefill);
   const firstDate = useField(control, 'firstDate');
   const ready = outcome.status === 'ready' ? outcome : undefined;
   const blocker = describeBlocker(outcome, format);
