@@ -45,7 +45,7 @@ export function CalendarScreen(): ReactElement {
     setIsYearView(false);
   }
 
-  useLinkedDay((day) => {
+  const clearLink = useLinkedDay((day) => {
     openMonth(getMonthOfDay(day));
     openDay(day);
   });
@@ -75,7 +75,7 @@ export function CalendarScreen(): ReactElement {
           </>
         )}
       </TabScreen>
-      <DaySheet controller={daySheet} day={sheetDay} holidays={holidays} />
+      <DaySheet controller={daySheet} day={sheetDay} holidays={holidays} onClose={clearLink} />
     </>
   );
 }

@@ -4,8 +4,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { toDayNumber, type DayNumber } from '~/domain/dates';
 import { dateSchema } from '~/domain/input';
 
-/** Passes the route's `date` to `onLink`, then clears it so that the same link works again. */
-export function useLinkedDay(onLink: (day: DayNumber) => void): void {
+/**
+ * Passes each new `date` of the route to `onLink`. The returned function clears `date`, so that the
+ * same link works again. It cannot run in the effect: a navigator that is mounting discards it.
+ */
+export function useLinkedDay(onLink: (day: DayNumber) => void): () => void {
   const navigation = useNavigation<{ setParams(params: { date: undefined }): void }>();
   const date = dateSchema.safeParse(useLocalSearchParams().date).data;
   const handleLink = useEffectEvent(onLink);
@@ -13,7 +16,12 @@ export function useLinkedDay(onLink: (day: DayNumber) => void): void {
   useEffect(() => {
     if (date) {
       handleLink(toDayNumber(date));
+    }
+  }, [date]);
+
+  return () => {
+    if (date) {
       navigation.setParams({ date: undefined });
     }
-  }, [date, navigation]);
+  };
 }

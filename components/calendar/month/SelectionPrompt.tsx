@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { IconButton, Text } from '~/components/ui';
-import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { getDayCount, type DayRange } from '~/domain/dates';
 import type { DaySelection } from '~/hooks/calendar/useDaySelection';
 import { useFormat } from '~/hooks/useFormat';
@@ -29,14 +28,15 @@ function getPrompt({ range, expectedTap }: DaySelection, format: Formatter): str
 export function SelectionPrompt({ selection }: { selection: DaySelection }): ReactElement {
   const format = useFormat();
   return (
-    <View className="h-11 flex-1 flex-row items-center rounded-full bg-accent-tint pl-4">
+    <View className="h-11 flex-1 flex-row items-center pl-4">
+      <View className="absolute inset-x-0 inset-y-1 rounded-full bg-accent-tint" />
       <Text
         role="status"
         aria-live="polite"
         variant="label"
         color="accent"
         numberOfLines={2}
-        maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+        maxFontSizeMultiplier={1.15}
         className="flex-1 leading-[16px]">
         {getPrompt(selection, format)}
       </Text>

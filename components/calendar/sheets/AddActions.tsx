@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Button, Icon, Text, Touchable } from '~/components/ui';
 import { ENTRY_STYLES } from '~/constants/entryStyles';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { toIsoDate, type DayRange } from '~/domain/dates';
 import type { SheetController } from '~/hooks/useSheet';
 import { t } from '~/locales';
@@ -41,7 +42,7 @@ export function AddActions({ sheet, startDay, endDay, offersRota }: AddActionsPr
             <Icon name={style.icon} color={style.tone} />
             <Text
               variant="label"
-              maxFontSizeMultiplier={1.6}
+              maxFontSizeMultiplier={LIMITED_FONT_SCALE}
               className="flex-1 text-[14px] leading-[18px]">
               {t(`calendar.add.${name}`)}
             </Text>

@@ -17,8 +17,9 @@ function BalanceCard({
 }): ReactElement {
   const { formatAmount, formatChange } = useFormat();
   return (
-    <Card className="grow basis-[40%] px-3.5 py-3">
+    <Card className="min-w-[45%] max-w-full grow px-3.5 py-3">
       <Figure
+        className="max-w-full"
         label={label}
         value={formatAmount(amount)}
         color={isDisplayedNegative(amount) ? 'negative' : 'text'}
@@ -43,7 +44,7 @@ export function DayBalances({ balances }: Pick<DayDetails, 'balances'>): ReactEl
     return <Banner tone="muted" message={message} />;
   }
   return (
-    <View className="flex-row gap-2">
+    <View className="flex-row flex-wrap gap-2">
       <BalanceCard label={t('common.daysOff')} balance={balances.daysOff} />
       <BalanceCard label={t('common.vacation')} balance={balances.vacation} />
     </View>

@@ -38,10 +38,10 @@ function DaySheetContent({ controller, day, holidays }: DaySheetProps): ReactEle
   );
 }
 
-export function DaySheet(props: DaySheetProps): ReactElement {
+export function DaySheet({ onClose, ...props }: DaySheetProps & { onClose(): void }): ReactElement {
   const { formatLongDate } = useFormat();
   return (
-    <Sheet controller={props.controller} title={formatLongDate(props.day)}>
+    <Sheet controller={props.controller} title={formatLongDate(props.day)} onClose={onClose}>
       <DaySheetContent {...props} />
     </Sheet>
   );

@@ -16,6 +16,8 @@ import { useToday } from '~/hooks/useToday';
 
 /** Equals the line height of the column text. */
 const ROW_HEIGHT = 16;
+/** The alpha channel of a `#RRGGBBAA` colour. */
+const OUTLINE_ALPHA = 'B3';
 
 function getRowStyle(row: number): { top: number; height: number; borderRadius: number } {
   return { top: row * ROW_HEIGHT + 1, height: ROW_HEIGHT - 2, borderRadius: 4 };
@@ -43,7 +45,10 @@ export function MiniMonth({ overview, onPress }: MiniMonthProps): ReactElement {
   const todayRow = isCurrent ? weeks.findIndex((week) => isDayInRange(today, week)) : -1;
   const todayWeek = weeks[todayRow];
   // The months are too small for icons, so an outline tells days on board apart without colour.
-  const onBoardOutline = { borderWidth: 0.75, borderColor: useColors().onboard };
+  const onBoardOutline = {
+    borderWidth: 0.75,
+    borderColor: `${useColors().onboard}${OUTLINE_ALPHA}`,
+  };
   const onBoardTotal = totals.find((total) => total.kind === 'onBoard');
 
   const Container = onPress ? Touchable : View;

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { twMerge } from 'tailwind-merge';
 
 import { Text } from '~/components/ui/base/Text';
 import { LIMITED_FONT_SCALE, type TextColor } from '~/constants/theme';
@@ -18,13 +19,14 @@ export function Figure({
   value,
   color,
   isTrailing,
-}: FigureProps & { isTrailing?: boolean }): ReactElement {
+  className,
+}: FigureProps & { isTrailing?: boolean; className?: string }): ReactElement {
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      className={isTrailing ? 'ml-auto shrink items-end' : 'max-w-[55%]'}>
+      className={twMerge(isTrailing ? 'ml-auto shrink items-end' : 'max-w-[55%]', className)}>
       <Text
         variant="caption"
         color="muted"
