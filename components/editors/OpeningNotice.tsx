@@ -15,13 +15,12 @@ export function OpeningNotice({
   const { formatAmount, formatDate } = useFormat();
   const opening = preview?.opening;
   if (opening?.uncountedRange) {
+    const extent = opening.isCounted ? 'partlyUncounted' : 'uncounted';
     return (
       <Banner
         tone="muted"
-        title={t('editors.opening.uncountedTitle')}
-        message={t(`editors.opening.${opening.isCounted ? 'partlyUncounted' : 'uncounted'}`, {
-          date: formatDate(opening.day),
-        })}
+        title={t(`editors.opening.${extent}.title`)}
+        message={t(`editors.opening.${extent}.message`, { date: formatDate(opening.day) })}
       />
     );
   }
@@ -30,8 +29,8 @@ export function OpeningNotice({
       <Banner
         tone="muted"
         icon={ENTRY_STYLES.periodCredit.icon}
-        title={t('editors.opening.addedVacationTitle')}
-        message={t('editors.opening.addedVacation', {
+        title={t('editors.opening.addedVacation.title')}
+        message={t('editors.opening.addedVacation.message', {
           amount: formatAmount(opening.addedVacation),
         })}
       />

@@ -13,7 +13,7 @@ import { useAccount } from '~/hooks/useAccount';
 import { t } from '~/locales';
 import type { Activity } from '~/types/records';
 
-const PRESET_DAY_COUNTS = [1, 3, 5, 7];
+const PRESET_DAY_COUNTS = [1, 3, 7];
 
 export function ActivityForm(source: EntrySource<'activity'>): ReactElement {
   const { activities } = useAccount();

@@ -37,7 +37,6 @@ export function AdjustmentForm(source: EntrySource<'adjustment'>): ReactElement 
         isSigned
         label={t('editors.adjustment.amount')}
         hint={t('editors.adjustment.amountHint')}
-        unit={t('editors.dayUnit_other')}
         placeholder={formatExact(0)}
       />
       <DateField {...date} label={t('editors.date')} />

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { CashOutRiskNotice } from '~/components/editors/CashOutRiskNotice';
+import { CashOutRiskNotice } from '~/components/cashOut/CashOutRiskNotice';
+import { SafeCashOutCard } from '~/components/cashOut/SafeCashOutCard';
 import { EntryScreen } from '~/components/editors/EntryScreen';
 import { NoteField } from '~/components/editors/NoteField';
 import { OpeningNotice } from '~/components/editors/OpeningNotice';
-import { SafeCashOutCard } from '~/components/editors/SafeCashOutCard';
 import { DateField, NumberField } from '~/components/forms';
+import { Button } from '~/components/ui';
 import { toDayNumber } from '~/domain/dates';
 import { useCashOutEditor } from '~/hooks/editors/useCashOutEditor';
 import type { EntrySource } from '~/hooks/editors/useEntryEditor';
@@ -20,6 +21,17 @@ export function CashOutForm(source: EntrySource<'cashOut'>): ReactElement {
   const days = useField(form.control, 'days');
   const date = useField(form.control, 'date');
   const isBlocked = risk?.type === 'excess' && !isAcknowledged;
+  const hasSafeAmount = safe.amount > 0;
+
+  const fillButton = hasSafeAmount && (
+    <Button
+      isCompact
+      variant="tinted"
+      className="bg-background"
+      label={t('editors.cashOut.useAll')}
+      onPress={() => days.onChange(formatExact(safe.amount))}
+    />
+  );
 
   return (
     <EntryScreen
@@ -30,9 +42,9 @@ export function CashOutForm(source: EntrySource<'cashOut'>): ReactElement {
       blockedReason={isBlocked ? t('editors.cashOut.acknowledgeRequired') : undefined}>
       <SafeCashOutCard
         safe={safe}
-        cashOutDay={toDayNumber(date.value)}
-        hasUnloggedDays={hasUnloggedDays}
-        onUseAll={() => days.onChange(formatExact(safe.amount))}
+        day={toDayNumber(date.value)}
+        action={fillButton}
+        caveat={hasSafeAmount && hasUnloggedDays ? t('editors.cashOut.unloggedDays') : undefined}
       />
       <NumberField
         {...days}

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, ListRow, Text } from '~/components/ui';
+import { Banner, Button, ListRow } from '~/components/ui';
 import { ENTRY_STYLES } from '~/constants/entryStyles';
 import type { RoomEffect } from '~/domain/planning/makeRoom';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 import { describeEntry } from '~/locales/entryText';
-
-const MAX_LISTED_EFFECTS = 4;
 
 interface ClashNoticeProps {
   /** Must not be empty. */
@@ -19,18 +17,12 @@ interface ClashNoticeProps {
 /** Names the clashing entries, and shows what making room would leave of each. */
 export function ClashNotice({ effects, onMakeRoom }: ClashNoticeProps): ReactElement {
   const action = effects.length === 1 ? effects[0]!.action : 'many';
-  const unlistedCount = effects.length - MAX_LISTED_EFFECTS;
   return (
     <Banner tone="negative" title={t('editors.clash.heading')} message={t('editors.clash.message')}>
       <View className="rounded-xl bg-background px-3 pb-3">
-        {effects.slice(0, MAX_LISTED_EFFECTS).map((effect) => (
+        {effects.map((effect) => (
           <RoomEffectRow key={effect.entry.record.id} effect={effect} />
         ))}
-        {unlistedCount > 0 && (
-          <Text variant="label" color="muted" className="pb-3">
-            {t('editors.clash.more', { count: unlistedCount })}
-          </Text>
-        )}
         <Button
           isCompact
           variant="tinted"

@@ -80,6 +80,16 @@ describe('the trip editor', () => {
 
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });
+
+  test('asks before Crew change moved discards an edit', async () => {
+    const trip = buildTrip();
+    await renderApp({ account: buildAccount({ trips: [trip] }), url: `/trips/${trip.id}/edit` });
+    await typeText('Note', 'Fog');
+
+    await press(/^Crew change moved/);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
 });
 
 describe('the leave editor', () => {
