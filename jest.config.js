@@ -30,7 +30,7 @@ function createPhoneProject(platform) {
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/tests/support/phoneSetup.js'],
     transformIgnorePatterns: [
-      packagePattern.replace('(?!(', '(?!(@notifee|@shopify/flash-list|'),
+      packagePattern.replace('(?!(', '(?!(nanoid|@notifee|@shopify/flash-list|'),
       ...otherPatterns,
     ],
   };

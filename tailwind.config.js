@@ -9,8 +9,8 @@ module.exports = {
   ),
   darkMode: 'class',
   presets: [require('nativewind/preset')],
-  // A phone selects a weight by font family, so `font-bold` names a family here.
-  corePlugins: { fontWeight: false },
+  // A phone has no style reset, and selects a weight by font family: `font-bold` names a family.
+  corePlugins: { preflight: false, fontWeight: false },
   theme: {
     colors: {
       transparent: 'transparent',

@@ -44,13 +44,14 @@ export function TextField({
           aria-label={label}
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className={twMerge(
-            'min-w-0 flex-1 py-3 pl-0 pr-2 font-normal text-[16px] text-text outline-none placeholder:text-muted',
+            'min-w-0 flex-1 py-3 pl-0 pr-2 font-normal text-[16px] text-text outline-none',
             inputProps.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-[50px]',
             className
           )}

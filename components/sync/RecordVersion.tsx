@@ -53,7 +53,7 @@ export function RecordVersion({
           </View>
         ))
       )}
-      {children}
+      {!!children && <View className="mt-1.5 gap-2">{children}</View>}
     </View>
   );
 }

@@ -86,7 +86,7 @@ export function SyncDetails({ sheet }: { sheet: SheetController }): ReactElement
         icon="sync"
         label={t('sync.syncNow')}
         isBusy={status.isSyncing}
-        disabled={!status.isOnline}
+        variant={status.isOnline ? 'filled' : 'outlined'}
         onPress={status.syncNow}
       />
       {pendingCount > 0 && (

@@ -10,6 +10,7 @@ export interface CaptureOptions {
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const ANIMATION_DURATION_MS = 450;
+const RELAYOUT_DURATION_MS = 200;
 
 /** These rules concern elements that exist only in the browser preview. */
 const PREVIEW_ONLY_RULES = [
@@ -35,6 +36,11 @@ type Variant = Omit<(typeof VARIANTS)[number], 'height'> & { height: number };
 async function applyVariant(page: Page, { width, height, colorScheme, textScale }: Variant) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
+  if (await page.locator('[aria-modal="true"]').count()) {
+    // An open sheet finds its position again only when its content's height changes.
+    await setTextScale(page, 0.5);
+    await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  }
   await setTextScale(page, textScale);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
