@@ -43,3 +43,18 @@ export function describePayRules(fields: PayRuleFields, format: Formatter): stri
     period: describePayPeriod(fields),
   });
 }
+
+/** The fields that cannot take focus, so that nothing scrolls their error into view. */
+const PICKER_NAMES = [
+  'countryCode',
+  'regionCode',
+  'timeZone',
+  'openingSource',
+  'payslipDate',
+] as const;
+
+/** Returns a footer message for the first picker in a form's `errors`, if there is one. */
+export function describeBlocker(errors: object): string | undefined {
+  const name = PICKER_NAMES.find((pickerName) => pickerName in errors);
+  return name && t(`setup.blockers.${name}`);
+}

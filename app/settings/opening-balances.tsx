@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import isEmpty from 'lodash/isEmpty';
 import type { ReactElement } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 
@@ -12,14 +11,17 @@ import { useBalancePreview } from '~/hooks/setup/useBalancePreview';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { t } from '~/locales';
+import { describeBlocker } from '~/locales/setupText';
 
 export default function OpeningBalancesScreen(): ReactElement {
   const { account, schedule, today } = useLedger();
   const { formatExact } = useFormat();
+  const timeZone = useTimeZone();
   const saveWithUndo = useSaveWithUndo();
   const { profile } = account;
-  const context = { schedule, today, setupDay: getSetupDay(profile) };
+  const context = { schedule, today, setupDay: getSetupDay(profile, timeZone) };
   const schema = createOpeningSchema(context);
   const form = useForm({
     values: toOpeningValues(profile, formatExact),
@@ -43,7 +45,7 @@ export default function OpeningBalancesScreen(): ReactElement {
         editor={editor}
         results={results}
         saveLabel={t('common.save')}
-        footerError={isEmpty(form.formState.errors) ? undefined : t('setup.fixErrors')}
+        footerError={describeBlocker(form.formState.errors)}
         onSave={save}>
         <OpeningFields context={context} />
       </FormScreen>

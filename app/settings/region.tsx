@@ -11,6 +11,7 @@ import { useEditor } from '~/hooks/forms/useEditor';
 import { useAccount } from '~/hooks/useAccount';
 import { useSaveChanges } from '~/hooks/useSaveChanges';
 import { t } from '~/locales';
+import { describeBlocker } from '~/locales/setupText';
 
 export default function RegionScreen(): ReactElement {
   const { profile } = useAccount();
@@ -31,6 +32,7 @@ export default function RegionScreen(): ReactElement {
         title={t('setup.region.title')}
         editor={editor}
         saveLabel={t('common.save')}
+        footerError={describeBlocker(form.formState.errors)}
         onSave={save}>
         <RegionFields />
       </FormScreen>

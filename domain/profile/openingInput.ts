@@ -92,9 +92,9 @@ export function toOpeningValues(
 }
 
 /** A payslip date replaces the setup day in `openingDate`; `createdAt` still has it. */
-export function getSetupDay(profile: Profile): DayNumber {
+export function getSetupDay(profile: Profile, timeZone: string): DayNumber {
   return profile.openingFromPayslip
-    ? clamp(getDayInTimeZone(Date.parse(profile.createdAt), profile.timeZone), MIN_DAY, MAX_DAY)
+    ? clamp(getDayInTimeZone(Date.parse(profile.createdAt), timeZone), MIN_DAY, MAX_DAY)
     : toDayNumber(profile.openingDate);
 }
 

@@ -1,6 +1,5 @@
-import { createIntegerSchema } from '~/domain/input';
-import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
-import { MAX_PATTERN_DAYS, ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rotaPattern';
+import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rotaForm';
+import { ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rotaPattern';
 
 /** The rota that Setup suggests a rate for. It is not stored. */
 export interface RotaChoice {
@@ -9,8 +8,6 @@ export interface RotaChoice {
   daysOnText: string;
   daysOffText: string;
 }
-
-export const patternDaysSchema = createIntegerSchema(1, MAX_PATTERN_DAYS, 'patternDaysOutOfRange');
 
 /** Returns the chosen pattern, without travel days, or null while it is incomplete or invalid. */
 export function getChosenPattern(choice: RotaChoice): RotaPattern | null {

@@ -8,8 +8,12 @@ import { buildAccount, buildPayRuleChange } from '~/tests/support/builders';
 
 const RATE = 'Days off per day on board';
 
-const fillField = (page: Page, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
+async function fillField(page: Page, name: string, text: string) {
+  const field = page.getByRole('textbox', { name, exact: true });
+  await field.fill(text);
+  await field.blur();
+}
+
 const tapRadio = (page: Page, name: string | RegExp) =>
   page.getByRole('radio', { name, exact: true }).tap();
 const tapButton = (page: Page, name: string | RegExp) =>
@@ -110,6 +114,25 @@ test.describe('setup', () => {
     await fillField(page, 'Days off', '25.5');
     await tapButton(page, 'Continue');
     await capture('setup-opening-error');
+  });
+
+  test('opening from before the first entry', async ({ page, capture }) => {
+    await skipToStep(page, 4);
+    await fillField(page, 'Days off', '12');
+    await tapRadio(page, 'From before the first entry I log');
+    await capture('setup-opening-first-entry');
+  });
+
+  test('failed save', async ({ page, capture }) => {
+    await skipToStep(page, 5);
+    await page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new DOMException('The storage is full.', 'QuotaExceededError');
+      };
+    });
+    await tapButton(page, 'Go to Home');
+    await expect(page.getByText('Couldn’t save to this phone')).toBeVisible();
+    await capture('setup-save-failed');
   });
 
   test('opening from a payslip and summary', async ({ page, capture }) => {

@@ -1,4 +1,5 @@
 import type { FigureProps } from '~/components/ui';
+import { isDisplayedNegative } from '~/domain/amounts';
 import { type BalanceKind, buildLedger, getBalance } from '~/domain/ledger';
 import { applyChanges } from '~/domain/recordChanges';
 import { useFormat } from '~/hooks/useFormat';
@@ -20,16 +21,14 @@ export function useBalancePreview(changes: RecordChange[] | null): FigureProps[]
     if (!previewLedger) {
       return { label: todayLabel, value: t('setup.preview.unknown'), color: 'muted' };
     }
-    const currentAmount = getBalance(ledger, balance, today);
     const previewAmount = getBalance(previewLedger, balance, today);
     const value = formatAmount(previewAmount);
-    const previousValue = formatAmount(currentAmount);
-    return value === previousValue
-      ? { label: todayLabel, value }
-      : {
-          label: t(`setup.preview.${balance}.changed`, { previousValue }),
-          value,
-          color: previewAmount > currentAmount ? 'positive' : 'negative',
-        };
+    const previousValue = formatAmount(getBalance(ledger, balance, today));
+    const isChanged = value !== previousValue;
+    return {
+      label: isChanged ? t(`setup.preview.${balance}.changed`, { previousValue }) : todayLabel,
+      value,
+      color: isDisplayedNegative(previewAmount) ? 'negative' : 'text',
+    };
   });
 }

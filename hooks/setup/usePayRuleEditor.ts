@@ -46,10 +46,10 @@ export function usePayRuleEditor({
     typedFields ? writePayRules(account, target, typedFields) : null
   );
 
-  const submit = form.handleSubmit((fields) =>
+  const save = form.handleSubmit((fields) =>
     editor.commit(() =>
       saveWithUndo(writePayRules(account, target, fields), t('setup.payRules.saved'))
     )
   );
-  return { form, editor, results, save: () => void submit() };
+  return { form, editor, results, save };
 }

@@ -72,7 +72,7 @@ export function useSetupForm(): SetupForm {
   return {
     form,
     step,
-    goForward: () => void form.handleSubmit(() => moveBy(1))(),
+    goForward: form.handleSubmit(() => moveBy(1)),
     goBack: () => moveBy(-1),
   };
 }

@@ -1,17 +1,7 @@
 import { getDefaultRegion, getStoredTimeZone } from '~/services/regionDefaults';
 import { resolveTimeZone, TIME_ZONE_GROUPS } from '~/services/timeZones';
 import { BRITISH_LOCALE } from '~/tests/support/locales';
-
-/** Makes `Intl` behave as on a phone whose time zone database lacks `timeZones`. */
-function removeTimeZones(...timeZones: string[]) {
-  const { DateTimeFormat } = Intl;
-  jest.spyOn(Intl, 'DateTimeFormat').mockImplementation((locale, options) => {
-    if (timeZones.includes(options?.timeZone ?? '')) {
-      throw new RangeError(`Invalid time zone: ${options?.timeZone}`);
-    }
-    return new DateTimeFormat(locale, options);
-  });
-}
+import { removeTimeZones } from '~/tests/support/removeTimeZones';
 
 afterEach(() => jest.restoreAllMocks());
 

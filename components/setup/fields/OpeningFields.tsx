@@ -14,6 +14,8 @@ import { useField } from '~/hooks/forms/useField';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** The two opening balances, and the date that they are from. */
 export function OpeningFields({ context }: { context: OpeningContext }): ReactElement {
   const { formatDate, formatExact, formatWeekdayDate } = useFormat();
@@ -25,7 +27,6 @@ export function OpeningFields({ context }: { context: OpeningContext }): ReactEl
   const payslipDate = getPayslipDate(payslip.value, context);
   const payslipDay = toDayNumber(payslipDate);
   const balanceProps = {
-    unit: t('setup.unit'),
     placeholder: formatExact(0),
     isSigned: true,
     selectTextOnFocus: true,
@@ -46,7 +47,9 @@ export function OpeningFields({ context }: { context: OpeningContext }): ReactEl
           choices={[
             {
               value: 'payslip' as const,
-              label: t('setup.opening.payslip', { date: formatDate(payslipDay) }),
+              label: t('setup.opening.payslip', {
+                date: formatDate(payslipDay).replace(/ /g, NO_BREAK_SPACE),
+              }),
             },
             { value: 'firstEntry' as const, label: t('setup.opening.firstEntry') },
           ]}

@@ -45,7 +45,7 @@ export function OptionList<Value>({
       <RadioButton
         isSelected={isSelected}
         onSelect={() => onChange(item.value)}
-        className="min-h-[52px] flex-row items-center gap-3 border-b border-border py-2.5">
+        className="min-h-[52px] flex-row items-center gap-3 py-2.5">
         <View className="flex-1">
           <Text variant="row" color={isSelected ? 'accent' : 'text'}>
             {item.label}
@@ -85,6 +85,7 @@ export function OptionList<Value>({
         data={searchOptions(orderedOptions, query)}
         keyExtractor={(option) => String(option.value)}
         renderItem={renderOption}
+        ItemSeparatorComponent={Divider}
         initialNumToRender={14}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom: GUTTER }}
@@ -98,6 +99,10 @@ export function OptionList<Value>({
       />
     </View>
   );
+}
+
+function Divider(): ReactElement {
+  return <View className="h-px bg-border" />;
 }
 
 function moveSelectionFirst<Value>(

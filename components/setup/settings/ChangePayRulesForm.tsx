@@ -42,7 +42,7 @@ export function ChangePayRulesForm(): ReactElement {
   return (
     <FormProvider {...form}>
       <FormScreen
-        title={t('setup.payRules.change')}
+        title={t('setup.payRules.changeTitle')}
         editor={editor}
         results={results}
         saveLabel={t('setup.payRules.save')}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Field } from '~/components/forms';
 import { PayPeriodFields } from '~/components/setup/fields/PayPeriodFields';
@@ -8,7 +9,6 @@ import { toDayNumber } from '~/domain/dates';
 import { getLastEffectiveDay, type PayRuleTarget } from '~/domain/profile/payRuleHistory';
 import { useLedger } from '~/hooks/useLedger';
 import { t } from '~/locales';
-import { View } from 'react-native';
 
 /** Every pay rule field, with example closes from the days that `target` covers. */
 export function PayRuleFields({ target }: { target: PayRuleTarget }): ReactElement {

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Field, NumberField } from '~/components/forms';
+import { listPresetChoices } from '~/components/planning/rota/PatternFields';
 import { ChoicePills } from '~/components/ui';
-import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
-import { ROTA_PRESETS } from '~/domain/planning/rotaPattern';
-import { patternDaysSchema, type RotaChoice } from '~/domain/profile/rotaChoice';
+import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rotaForm';
+import type { RotaChoice } from '~/domain/profile/rotaChoice';
 import { describeFieldError } from '~/hooks/forms/useField';
 import { t } from '~/locales';
 
@@ -22,20 +22,12 @@ function describeDaysError(text: string): string | undefined {
 }
 
 export function RotaPicker({ rota, onChange }: RotaPickerProps): ReactElement {
-  const choices = [
-    ...ROTA_PRESETS.map(({ id, unit }) => ({
-      value: id,
-      label: unit === 'weeks' ? id : t('planning.rota.presetInDays', { id }),
-    })),
-    { value: CUSTOM_PRESET_ID, label: t('planning.rota.custom') },
-  ];
-
   return (
     <>
       <Field label={t('setup.rota.label')} hint={rota.id ? undefined : t('setup.rota.hint')}>
         <ChoicePills
           label={t('setup.rota.label')}
-          choices={choices}
+          choices={listPresetChoices()}
           value={rota.id ?? undefined}
           onChange={(id) => onChange({ ...rota, id })}
         />

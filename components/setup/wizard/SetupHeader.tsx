@@ -18,7 +18,7 @@ interface SetupHeaderProps {
 
 export function SetupHeader({ stepIndex, stepCount, onBack }: SetupHeaderProps): ReactElement {
   const { top } = useSafeAreaInsets();
-  const confirmSignOut = useSignOut();
+  const confirmSignOut = useSignOut(t('setup.signOut.message'));
   const progressText = t('setup.progress', { step: stepIndex + 1, stepCount });
 
   return (
@@ -41,8 +41,8 @@ export function SetupHeader({ stepIndex, stepCount, onBack }: SetupHeaderProps):
         </Text>
         <View className="flex-1 items-end">
           <Touchable onPress={confirmSignOut}>
-            <Text variant="row" color="accent" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
-              {t('setup.signOut')}
+            <Text variant="row" color="muted" maxFontSizeMultiplier={HEADER_FONT_SCALE}>
+              {t('setup.signOut.label')}
             </Text>
           </Touchable>
         </View>

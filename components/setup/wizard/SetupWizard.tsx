@@ -1,4 +1,3 @@
-import isEmpty from 'lodash/isEmpty';
 import { type ReactElement, useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { View } from 'react-native';
@@ -16,6 +15,7 @@ import { RateField } from '~/components/setup/fields/RateField';
 import { VacationCreditField } from '~/components/setup/fields/VacationCreditField';
 import { RegionFields } from '~/components/setup/region/RegionFields';
 import { Button } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { getDayInTimeZone } from '~/domain/dates';
 import { getChosenPattern, type RotaChoice } from '~/domain/profile/rotaChoice';
 import { getSetupOpeningContext } from '~/domain/profile/setupInput';
@@ -23,6 +23,7 @@ import { useAndroidBack } from '~/hooks/setup/useAndroidBack';
 import { SETUP_STEPS, useSetupForm } from '~/hooks/setup/useSetupForm';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
+import { describeBlocker } from '~/locales/setupText';
 
 export function SetupWizard(): ReactElement {
   const { clock } = useServices();
@@ -31,11 +32,12 @@ export function SetupWizard(): ReactElement {
   const stepIndex = SETUP_STEPS.indexOf(step);
   const pattern = getChosenPattern(rota);
   const values = form.getValues();
+  const blocker = describeBlocker(form.formState.errors);
   useAndroidBack(stepIndex > 0, goBack);
 
   const footer = (
     <>
-      {!isEmpty(form.formState.errors) && <Field error={t('setup.fixErrors')} />}
+      {!!blocker && <Field error={blocker} maxErrorFontScale={LIMITED_FONT_SCALE} />}
       <Button label={t('setup.continue')} onPress={goForward} />
     </>
   );

@@ -7,11 +7,12 @@ import { StepLayout } from './StepLayout';
 import { Field } from '~/components/forms';
 import { PayRuleRows } from '~/components/setup/fields/PayRuleRows';
 import { Button, Card, Figure, ListGroup, ListRow, Text } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { toAmount } from '~/domain/amounts';
 import { getDayInTimeZone, toDayNumber } from '~/domain/dates';
 import { buildPaySchedule, getNextClose } from '~/domain/ledger';
 import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
-import type { RotaChoice } from '~/domain/profile/rotaChoice';
+import { getChosenPattern, type RotaChoice } from '~/domain/profile/rotaChoice';
 import { createProfile, type SetupValues } from '~/domain/profile/setupInput';
 import { useFinishSetup } from '~/hooks/setup/useFinishSetup';
 import { useRegionNames } from '~/hooks/setup/useRegionNames';
@@ -19,8 +20,14 @@ import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
 
-function getPlanRoute({ id }: RotaChoice): Href {
-  return { pathname: '/rota/plan', params: id && id !== CUSTOM_PRESET_ID ? { preset: id } : {} };
+function getPlanRoute(rota: RotaChoice): Href {
+  const pattern = getChosenPattern(rota);
+  if (!pattern) {
+    return '/rota/plan';
+  }
+  const { daysOn, daysOff } = pattern;
+  const params = rota.id === CUSTOM_PRESET_ID ? { daysOn, daysOff } : { preset: rota.id };
+  return { pathname: '/rota/plan', params };
 }
 
 interface SummaryStepProps {
@@ -46,7 +53,9 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
 
   const footer = (
     <>
-      {status === 'failed' && <Field error={t('common.saveFailed')} />}
+      {status === 'failed' && (
+        <Field error={t('common.saveFailed')} maxErrorFontScale={LIMITED_FONT_SCALE} />
+      )}
       <View className="gap-1">
         <Button
           icon="calendar-sync"
@@ -69,15 +78,19 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
   return (
     <StepLayout step="summary" footer={footer}>
       <Card tone="accent" className="gap-1">
-        <View className="flex-row flex-wrap gap-x-10 gap-y-2">
-          <Figure
-            label={t('common.daysOff')}
-            value={formatAmount(toAmount(profile.openingDaysOff))}
-          />
-          <Figure
-            label={t('common.vacation')}
-            value={formatAmount(toAmount(profile.openingVacation))}
-          />
+        <View className="flex-row flex-wrap gap-2">
+          <View className="min-w-[45%] grow">
+            <Figure
+              label={t('common.daysOff')}
+              value={formatAmount(toAmount(profile.openingDaysOff))}
+            />
+          </View>
+          <View className="min-w-[45%] grow">
+            <Figure
+              label={t('common.vacation')}
+              value={formatAmount(toAmount(profile.openingVacation))}
+            />
+          </View>
         </View>
         <Text variant="caption" color="muted">
           {profile.openingFromPayslip

@@ -4,6 +4,7 @@ import { createDeletion, createProfileEdit } from '~/domain/recordChanges';
 import { choose, pickDate, press, settle, typeText } from '~/tests/support/actions';
 import { buildAccount, buildPayRuleChange, buildTrip } from '~/tests/support/builders';
 import { NORWEGIAN_LOCALE } from '~/tests/support/locales';
+import { removeTimeZones } from '~/tests/support/removeTimeZones';
 import { renderApp, type TestApp } from '~/tests/support/renderApp';
 import { TEST_EMAIL } from '~/tests/support/seedSignedInDevice';
 import type { Account, PayRuleChange, RecordChange } from '~/types/records';
@@ -68,7 +69,7 @@ describe('changing pay rules from a date', () => {
 
     await pickDate('Applies from', '2027-03-01');
 
-    expect(screen.getByLabelText('Days off, was 20.00: 30.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Days off today, was 20.00: 30.00')).toBeOnTheScreen();
   });
 
   it('saves a move to 28-day periods', async () => {
@@ -141,7 +142,7 @@ describe('correcting a mistake', () => {
     const app = await openChangeForm(buildRotaAccount());
     await choose('Correct a mistake');
     await typeText(RATE, '1');
-    expect(screen.getByLabelText('Days off, was 20.00: 40.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Days off today, was 20.00: 40.00')).toBeOnTheScreen();
 
     await press('Save pay rules');
 
@@ -194,7 +195,7 @@ describe('pay rule history', () => {
 
     await typeText(RATE, '0.75');
 
-    expect(screen.getByLabelText('Days off, was 30.00: 35.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Days off today, was 30.00: 35.00')).toBeOnTheScreen();
   });
 
   it('deletes a change, and restores it with Undo', async () => {
@@ -237,7 +238,7 @@ describe('opening balances', () => {
 
     await pickDate('Period ending', '2027-02-25');
 
-    expect(screen.getByLabelText('Days off, was 20.00: 22.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Days off today, was 20.00: 22.00')).toBeOnTheScreen();
   });
 
   it('returns to the setup day when the balances are no longer from a payslip', async () => {
@@ -275,6 +276,8 @@ describe('opening balances', () => {
 describe('country and time zone', () => {
   const URL = '/settings/region';
 
+  afterEach(() => jest.restoreAllMocks());
+
   it('clears the region when the country changes', async () => {
     const app = await openScreen(URL, buildAccount({ profile: { regionCode: 'GB-SCT' } }));
     await press(/^Country, /);
@@ -295,6 +298,26 @@ describe('country and time zone', () => {
     await press('Save');
 
     expect(app.getServerAccount().profile?.timeZone).toBe('Europe/Kyiv');
+  });
+
+  it('keeps the time zone when the phone does not know the chosen one', async () => {
+    await openScreen(URL, buildAccount());
+    removeTimeZones('Europe/Oslo');
+    await press(/^Time zone, /);
+    await typeText('Search', 'stavanger');
+
+    await choose(/^Oslo/);
+
+    expect(screen.getByRole('alert', { name: /doesn’t know Oslo time/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Time zone, London' })).toBeOnTheScreen();
+  });
+
+  it('opens on an older phone when the profile has a zone’s new name', async () => {
+    removeTimeZones('Europe/Kyiv');
+
+    await openScreen(URL, buildAccount({ profile: { timeZone: 'Europe/Kyiv' } }));
+
+    expect(screen.getByText('Today in Kyiv')).toBeOnTheScreen();
   });
 
   it('says what to try when a search finds nothing', async () => {

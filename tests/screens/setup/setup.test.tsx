@@ -75,6 +75,18 @@ describe('finishing', () => {
     expect(screen.getByRole('radio', { name: '2/3' })).toBeChecked();
   });
 
+  it('opens Plan rota with the days of a custom rota', async () => {
+    await openSetup('rate');
+    await choose('Custom');
+    await typeText('Days on board', '10');
+    await typeText('Days at home', '5');
+    await continueTo('summary');
+
+    await press('Plan my rota');
+
+    expect(screen).toHavePathnameWithParams('/rota/plan?daysOn=10&daysOff=5');
+  });
+
   it('has Home below Plan rota', async () => {
     await openSetup('summary');
     await press('Plan my rota');
