@@ -1,4 +1,4 @@
-import { colorScheme } from 'nativewind';
+import { colorScheme, useColorScheme } from 'nativewind';
 import {
   createContext,
   type PropsWithChildren,
@@ -9,6 +9,9 @@ import {
   useState,
 } from 'react';
 
+import { PaletteContext } from './PaletteContext';
+
+import { PALETTES } from '~/constants/theme';
 import { useServices } from '~/hooks/useServices';
 import { type Appearance, loadAppearance, saveAppearance } from '~/services/appearance';
 
@@ -23,6 +26,7 @@ export const AppearanceContext = createContext<AppearanceSetting | null>(null);
 /** Renders its children only after the stored choice is applied, so no frame has the wrong theme. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement | null {
   const { storage } = useServices();
+  const palette = PALETTES[useColorScheme().colorScheme ?? 'light'];
   const [appearance, setAppearance] = useState<Appearance | null>(null);
 
   const applyAppearance = useCallback((nextAppearance: Appearance) => {
@@ -46,5 +50,10 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
     [appearance, storage, applyAppearance]
   );
 
-  return setting && <AppearanceContext value={setting}>{children}</AppearanceContext>;
+  if (!setting) return null;
+  return (
+    <AppearanceContext value={setting}>
+      <PaletteContext value={palette}>{children}</PaletteContext>
+    </AppearanceContext>
+  );
 }

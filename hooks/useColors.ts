@@ -1,8 +1,9 @@
-import { useColorScheme } from 'nativewind';
+import { useContext } from 'react';
 
-import { type Palette, PALETTES } from '~/constants/theme';
+import type { Palette } from '~/constants/theme';
+import { PaletteContext } from '~/contexts/PaletteContext';
 
 /** Returns the current palette, for props that take a colour value and no class name. */
 export function useColors(): Palette {
-  return PALETTES[useColorScheme().colorScheme ?? 'light'];
+  return useContext(PaletteContext);
 }
