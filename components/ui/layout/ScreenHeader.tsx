@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
 import { Touchable } from '~/components/ui/base/Touchable';
-import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { useGoBack } from '~/hooks/useGoBack';
 import { t } from '~/locales';
 
@@ -42,7 +41,7 @@ export function ScreenHeader({ title, dismissal = 'back' }: ScreenHeaderProps): 
           <Text
             role="heading"
             variant="strong"
-            maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+            maxFontSizeMultiplier={1.15}
             className="mr-[76px] flex-1 text-center font-bold text-[17px] leading-[22px]">
             {title}
           </Text>
