@@ -2,10 +2,10 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import sortBy from 'lodash/sortBy';
 
-import type { Account, CalendarEvent } from '~/types/records';
-
 import { MILLISECONDS_PER_DAY, toIsoDate, type DayNumber } from './dates';
 import { buildPaySchedule, getNextClose } from './ledger';
+
+import type { Account, CalendarEvent } from '~/types/records';
 
 /** Android's limit on scheduled notifications. */
 export const MAX_REMINDER_COUNT = 50;

@@ -1,6 +1,6 @@
-import type { Formatter } from '~/services/locale/formatter';
-
 import { t } from './index';
+
+import type { Formatter } from '~/services/locale/formatter';
 
 /** Returns the city in an IANA name: `America/Sao_Paulo` gives `Sao Paulo`. */
 export function getTimeZoneCity(timeZone: string): string {

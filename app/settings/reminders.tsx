@@ -4,7 +4,7 @@ import { ExactAlarmBanner } from '~/components/reminders/ExactAlarmBanner';
 import { NotificationBanner } from '~/components/reminders/NotificationBanner';
 import { ReminderControls } from '~/components/reminders/ReminderControls';
 import { UpcomingReminders } from '~/components/reminders/UpcomingReminders';
-import { StackScreen, Text } from '~/components/ui';
+import { StackScreen } from '~/components/ui';
 import { t } from '~/locales';
 
 export default function RemindersScreen(): ReactElement {
@@ -14,9 +14,6 @@ export default function RemindersScreen(): ReactElement {
       <ReminderControls />
       <ExactAlarmBanner />
       <UpcomingReminders />
-      <Text variant="caption" color="muted" className="text-center">
-        {t('reminders.footnote')}
-      </Text>
     </StackScreen>
   );
 }

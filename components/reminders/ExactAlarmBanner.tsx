@@ -18,6 +18,8 @@ export function ExactAlarmBanner(): ReactElement | null {
       message={t('reminders.inexact.message')}>
       <Button
         isCompact
+        variant="outlined"
+        className="bg-background"
         label={t('reminders.inexact.action')}
         onPress={notificationScheduler.openExactAlarmSettings}
       />

@@ -25,6 +25,8 @@ export function NotificationBanner(): ReactElement | null {
         )}>
         <Button
           isCompact
+          variant="outlined"
+          className="bg-background"
           label={t('reminders.denied.action')}
           onPress={notificationScheduler.openNotificationSettings}
         />
@@ -37,7 +39,13 @@ export function NotificationBanner(): ReactElement | null {
         tone="negative"
         title={t('reminders.failed.title')}
         message={t('reminders.failed.message')}>
-        <Button isCompact label={t('common.retry')} onPress={reconcile} />
+        <Button
+          isCompact
+          variant="outlined"
+          className="bg-background"
+          label={t('common.retry')}
+          onPress={reconcile}
+        />
       </Banner>
     );
   }

@@ -39,7 +39,7 @@ export function ReminderControls(): ReactElement {
       <ListGroup>
         <SwitchRow
           label={t('reminders.eventSwitch.label')}
-          caption={t('reminders.eventSwitch.caption', { time })}
+          caption={t('reminders.eventSwitch.caption')}
           value={profile.eventRemindersOn}
           onChange={(eventRemindersOn) => updateProfile({ eventRemindersOn })}
         />

@@ -1,36 +1,53 @@
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow } from '~/components/ui';
+import { ListGroup, ListRow, Text } from '~/components/ui';
 import { ENTRY_STYLES } from '~/constants/entryStyles';
 import { getDayInTimeZone } from '~/domain/dates';
 import type { Reminder } from '~/domain/reminders';
+import { useReminderStatus } from '~/hooks/reminders/useReminderStatus';
 import { useUpcomingReminders } from '~/hooks/reminders/useUpcomingReminders';
 import { useFormat } from '~/hooks/useFormat';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { t } from '~/locales';
 
 const MAX_ROW_COUNT = 4;
 
-export function UpcomingReminders(): ReactElement {
+/** Renders nothing while the listed reminders would not arrive. */
+export function UpcomingReminders(): ReactElement | null {
   const reminders = useUpcomingReminders(MAX_ROW_COUNT);
+  const { status } = useReminderStatus();
+  const { locale } = useFormat();
+  const isInAnotherZone = useTimeZone() !== locale.timeZone;
+  if (status === 'denied' || status === 'failed') return null;
+
   return (
-    <ListGroup title={t('reminders.upcoming.title')}>
-      {reminders.map((reminder) => (
-        <ReminderRow
-          key={reminder.kind === 'event' ? reminder.event.id : reminder.closeDay}
-          reminder={reminder}
-        />
-      ))}
-      {reminders.length === 0 && (
-        <ListRow
-          label={t('reminders.upcoming.emptyTitle')}
-          caption={t('reminders.upcoming.emptyMessage')}
-        />
-      )}
-    </ListGroup>
+    <>
+      <ListGroup title={t('reminders.upcoming.title')}>
+        {reminders.map((reminder) => (
+          <ReminderRow
+            key={reminder.kind === 'event' ? reminder.event.id : reminder.closeDay}
+            reminder={reminder}
+          />
+        ))}
+        {reminders.length === 0 && (
+          <ListRow
+            label={t('reminders.upcoming.emptyTitle')}
+            caption={t('reminders.upcoming.emptyMessage')}
+          />
+        )}
+      </ListGroup>
+      <Text variant="caption" color="muted" className="text-center">
+        {t(
+          isInAnotherZone && reminders.length > 0
+            ? 'reminders.phoneClockFootnote'
+            : 'reminders.footnote'
+        )}
+      </Text>
+    </>
   );
 }
 
-/** Shows when the phone will ring, by the phone's own clock. */
+/** Shows the delivery time in the phone's time zone. */
 function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const format = useFormat();
   const { timestampMs } = reminder;

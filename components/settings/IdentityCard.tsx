@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card, Icon, ListRow, Text } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { useSession } from '~/hooks/useSession';
 import { t } from '~/locales';
 
@@ -14,14 +15,29 @@ export function IdentityCard(): ReactElement | null {
   return (
     <Card tone="accent" className="py-0">
       <View className="flex-row items-center gap-3 py-4">
-        <View className="h-12 w-12 items-center justify-center rounded-full bg-accent">
-          <Icon name="account-hard-hat" size={28} color="on-accent" />
+        <View className="h-11 w-11 items-center justify-center rounded-full bg-accent">
+          <Icon name="account-hard-hat" size={26} color="on-accent" />
         </View>
-        <View accessible className="flex-1">
-          <Text variant="caption" color="muted">
+        <View
+          accessible
+          role="group"
+          aria-label={`${t('settings.signedInAs')} ${user.email}`}
+          className="flex-1">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
             {t('settings.signedInAs')}
           </Text>
-          <Text variant="strong">{user.email}</Text>
+          {/* As two texts, a long address wraps before the @ and not inside a word. */}
+          <View className="flex-row flex-wrap">
+            {user.email.split(/(?=@)/).map((part) => (
+              <Text
+                key={part}
+                variant="strong"
+                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                className="max-w-full">
+                {part}
+              </Text>
+            ))}
+          </View>
         </View>
       </View>
       {!user.isEmailConfirmed && (

@@ -22,7 +22,7 @@ export function PreferenceRows(): ReactElement {
         onPress={() => router.navigate('/settings/reminders')}
       />
       <ListRow
-        icon="theme-light-dark"
+        icon="circle-half-full"
         tone="activity"
         label={t('settings.appearance.title')}
         caption={t(`settings.appearance.${appearance}.label`)}

@@ -1,9 +1,9 @@
+import { useFileExport } from './useFileExport';
+
 import { filterLedgerRows, type LedgerFilter } from '~/domain/ledger';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
 import { buildLedgerCsv } from '~/services/export/ledgerCsv';
-
-import { useFileExport } from './useFileExport';
 
 export interface LedgerExport {
   isExporting: boolean;

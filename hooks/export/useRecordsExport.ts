@@ -1,8 +1,8 @@
+import { useFileExport } from './useFileExport';
+
 import { useOptionalAccount } from '~/hooks/useAccount';
 import { useToday } from '~/hooks/useToday';
 import { buildRecordsJson } from '~/services/export/recordsJson';
-
-import { useFileExport } from './useFileExport';
 
 export interface RecordsExport {
   /** False when the device holds no account. */

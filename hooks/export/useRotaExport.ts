@@ -1,9 +1,9 @@
+import { useFileExport } from './useFileExport';
+
 import { useAccount } from '~/hooks/useAccount';
 import { useServices } from '~/hooks/useServices';
 import { useTimeZone } from '~/hooks/useTimeZone';
 import { buildRotaCalendar } from '~/services/export/rotaCalendar';
-
-import { useFileExport } from './useFileExport';
 
 export interface RotaExport {
   /** False without a trip, leave, activity or event: iCalendar requires at least one. */

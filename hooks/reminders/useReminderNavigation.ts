@@ -12,6 +12,11 @@ export function useReminderNavigation(): void {
 
   useEffect(() => {
     if (!isReady) return;
-    return notificationScheduler.subscribeToPresses((route) => router.navigate(route));
+    return notificationScheduler.subscribeToPresses((route) => {
+      // From a screen above the tabs, `navigate` would push a second copy of the tabs.
+      const isTabRoute = route.startsWith('/calendar');
+      if (isTabRoute && router.canDismiss()) router.dismissTo(route);
+      else router.navigate(route);
+    });
   }, [isReady, notificationScheduler, router]);
 }

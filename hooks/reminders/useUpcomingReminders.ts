@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 
-import { getExpectedReminders, type Reminder } from '~/domain/reminders';
 import { useReminderRecords } from './useReminderRecords';
+
+import { getExpectedReminders, type Reminder } from '~/domain/reminders';
 import { useServices } from '~/hooks/useServices';
 
 /** Returns the soonest `maxCount` reminders. */

@@ -6,7 +6,9 @@ import { useSyncStatus } from '~/hooks/useSyncStatus';
 import { t } from '~/locales';
 
 /** Returns a function that asks first, and warns of anything that signing out would discard. */
-export function useSignOut(): () => Promise<void> {
+export function useSignOut(
+  noLossMessage: string = t('settings.signOut.message')
+): () => Promise<void> {
   const { signOut } = useSession();
   const { pendingCount, conflicts, isOnline } = useSyncStatus();
   const confirm = useConfirm();
@@ -16,7 +18,7 @@ export function useSignOut(): () => Promise<void> {
     const paragraphs = [
       pendingCount > 0 && t('settings.signOut.unsent', { count: pendingCount }),
       conflicts.length > 0 && t('settings.signOut.conflicts', { count: conflicts.length }),
-      !losesChanges && t('settings.signOut.message'),
+      !losesChanges && noLossMessage,
       !isOnline && t('settings.signOut.offline'),
     ];
     const isConfirmed = await confirm({

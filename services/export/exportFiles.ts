@@ -1,6 +1,6 @@
-import { toIsoDate, type DayNumber } from '~/domain/dates';
-
 import type { SharedFile } from './fileSharing';
+
+import { toIsoDate, type DayNumber } from '~/domain/dates';
 
 const FILE_TYPES = {
   ledger: {

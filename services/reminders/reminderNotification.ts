@@ -1,10 +1,10 @@
+import type { ScheduledNotification } from './notificationScheduler';
+
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import type { CloseReminder, EventReminder, Reminder } from '~/domain/reminders';
 import { t } from '~/locales';
 import { formatZonedTime } from '~/locales/timeZoneText';
 import type { Formatter } from '~/services/locale/formatter';
-
-import type { ScheduledNotification } from './notificationScheduler';
 
 type NotificationContent = Pick<ScheduledNotification, 'title' | 'body' | 'route'>;
 

@@ -2,17 +2,17 @@ import { millisecondsInHour } from 'date-fns/constants';
 import difference from 'lodash/difference';
 import isEqual from 'lodash/isEqual';
 
-import { getExpectedReminders, type ReminderRecords } from '~/domain/reminders';
-import type { Clock } from '~/services/clock';
-import type { Formatter } from '~/services/locale/formatter';
-import { createTaskQueue } from '~/services/taskQueue';
-
 import type {
   NotificationPermission,
   NotificationScheduler,
   ScheduledNotification,
 } from './notificationScheduler';
 import { buildNotification, getNotificationId } from './reminderNotification';
+
+import { getExpectedReminders, type ReminderRecords } from '~/domain/reminders';
+import type { Clock } from '~/services/clock';
+import type { Formatter } from '~/services/locale/formatter';
+import { createTaskQueue } from '~/services/taskQueue';
 
 /** How long Android may delay an inexact alarm. */
 const MAX_DELIVERY_DELAY_MS = millisecondsInHour;
