@@ -34,7 +34,7 @@ class Settings(StorageSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     public_url: HttpUrl
     database_pool_size: PositiveInt = 10
-    password_hash_concurrency: PositiveInt = 2
+    password_hash_concurrency: PositiveInt = 1
     bcrypt_rounds: int = Field(default=12, ge=4, le=31)
     login_limit_per_account: PositiveInt = 20
     login_limit_per_client: PositiveInt = 1000

@@ -7,6 +7,7 @@ commit would return 200. All are `async`, which saves each a switch to the threa
 from collections.abc import AsyncIterator
 from typing import Annotated
 
+from anyio import move_on_after
 from fastapi import Depends, Request
 from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -16,8 +17,8 @@ from shoredays.errors import RequestError
 from shoredays.schemas.errors import ErrorCode
 from shoredays.security import SessionClaims
 
-# At 0.25 s a hash, the last request in the queue waits about 13 s.
-MAX_QUEUED_HASHES_PER_SLOT = 50
+MAX_HASH_QUEUE_LENGTH = 200
+HASH_QUEUE_TIMEOUT_SECONDS = 20
 
 
 async def get_context(connection: HTTPConnection) -> AppContext:
@@ -46,11 +47,17 @@ async def get_client_host(request: Request) -> str:
 
 async def acquire_password_slot(context: Context) -> AsyncIterator[None]:
     """Queue a request that hashes a password before it takes a thread."""
-    max_queue_length = MAX_QUEUED_HASHES_PER_SLOT * context.settings.password_hash_concurrency
-    if context.password_semaphore.statistics().tasks_waiting >= max_queue_length:
+    semaphore = context.password_semaphore
+    if semaphore.statistics().tasks_waiting >= MAX_HASH_QUEUE_LENGTH:
         raise RequestError(ErrorCode.SERVICE_UNAVAILABLE, "The password hash queue is full")
-    async with context.password_semaphore:
+    with move_on_after(HASH_QUEUE_TIMEOUT_SECONDS) as timeout:
+        await semaphore.acquire()
+    if timeout.cancelled_caught:
+        raise RequestError(ErrorCode.SERVICE_UNAVAILABLE, "The password hash queue timed out")
+    try:
         yield
+    finally:
+        semaphore.release()
 
 
 Claims = Annotated[SessionClaims, Depends(get_session_claims)]

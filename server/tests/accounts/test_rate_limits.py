@@ -56,6 +56,17 @@ def test_login_is_limited_per_client_address(create_client):
     assert fail_logins(other_client, "second@example.com", 1) == [401]
 
 
+def test_client_address_comes_from_the_proxys_forwarded_header(process_clients, run_sql):
+    run_sql("DELETE FROM rate_limit_counters")
+    body = {"email": "nobody@example.com", "code": "x"}
+
+    for address in ("192.0.2.1", "192.0.2.2", "192.0.2.2"):
+        headers = {"X-Forwarded-For": address}
+        process_clients[0].post("/auth/magic/confirm", json=body, headers=headers)
+
+    assert run_sql("SELECT request_count FROM rate_limit_counters ORDER BY 1") == [1, 2]
+
+
 def test_mail_is_limited_per_account(create_client, mail_sender):
     client = create_client(mail_limit_per_account=2)
     email = sign_up(client).email

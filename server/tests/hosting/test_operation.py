@@ -25,9 +25,22 @@ def test_unknown_route_gets_the_api_error_shape(client):
 
 
 def test_login_is_refused_when_the_hash_queue_is_full(client, monkeypatch):
-    monkeypatch.setattr(dependencies, "MAX_QUEUED_HASHES_PER_SLOT", 0)
+    monkeypatch.setattr(dependencies, "MAX_HASH_QUEUE_LENGTH", 0)
 
     assert get_error(send_login(client, "crew@example.com")) == (503, "service_unavailable")
+
+
+def test_login_times_out_while_every_hash_slot_is_taken(client, monkeypatch):
+    monkeypatch.setattr(dependencies, "HASH_QUEUE_TIMEOUT_SECONDS", 0.01)
+    client.portal.call(client.app.state.context.password_semaphore.acquire)
+
+    assert get_error(send_login(client, "crew@example.com")) == (503, "service_unavailable")
+
+
+def test_sync_works_while_every_hash_slot_is_taken(client, device):
+    client.portal.call(client.app.state.context.password_semaphore.acquire)
+
+    assert device.send_request("GET", "/sync").status_code == 200
 
 
 @pytest.mark.parametrize("table", EXPIRING_TABLES)

@@ -144,3 +144,9 @@ def test_chunked_body_over_2_mb_is_refused(device):
     chunks = iter([b" " * 2**20] * 3)
 
     assert get_error(post_content(device, chunks)) == (413, "body_too_large")
+
+
+def test_body_over_32_kb_is_refused_on_other_routes(client):
+    response = client.post("/auth/login", json={"padding": "x" * 32_768})
+
+    assert get_error(response) == (413, "body_too_large")
