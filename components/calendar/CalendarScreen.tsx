@@ -1,4 +1,5 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useCallback, useDeferredValue, useState, type ReactElement } from 'react';
 
 import { CalendarHeader } from './CalendarHeader';
 import { FirstUseCard } from './FirstUseCard';
@@ -18,6 +19,7 @@ import {
 import type { DayNumber } from '~/domain/dates';
 import { useHolidays } from '~/hooks/calendar/useHolidays';
 import { useLinkedDay } from '~/hooks/calendar/useLinkedDay';
+import { useAndroidBack } from '~/hooks/setup/useAndroidBack';
 import { useLedger } from '~/hooks/useLedger';
 import { useSheet } from '~/hooks/useSheet';
 
@@ -29,6 +31,10 @@ export function CalendarScreen(): ReactElement {
   const daySheet = useSheet();
   const year = getYearOfMonth(month);
   const { holidays, issue } = useHolidays(year);
+
+  // The grid responds to a swipe first, and the agenda below it follows.
+  const agendaMonth = useDeferredValue(month);
+  useAndroidBack(useIsFocused() && isYearView, () => setIsYearView(false));
 
   const changeMonth = useCallback((nextMonth: MonthNumber) => setMonth(clampMonth(nextMonth)), []);
 
@@ -71,7 +77,7 @@ export function CalendarScreen(): ReactElement {
             />
             {entries.length === 0 && <FirstUseCard />}
             {issue && <HolidayNotice issue={issue} year={year} />}
-            <MonthAgenda month={month} holidays={holidays} onOpenDay={openDay} />
+            <MonthAgenda month={agendaMonth} holidays={holidays} onOpenDay={openDay} />
           </>
         )}
       </TabScreen>

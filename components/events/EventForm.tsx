@@ -4,17 +4,17 @@ import { FormProvider, useForm } from 'react-hook-form';
 
 import { ReminderField } from './ReminderField';
 
+import { NoteField } from '~/components/editors/NoteField';
 import { DateRangeField, FormScreen, TextField, TimeField } from '~/components/forms';
 import { ListGroup, SwitchRow } from '~/components/ui';
 import { eventFormSchema, toEventFormValues } from '~/domain/calendar/events';
 import { createDeletion } from '~/domain/recordChanges';
 import { useEditor } from '~/hooks/forms/useEditor';
 import { useField } from '~/hooks/forms/useField';
-import { useTimeZone } from '~/hooks/useTimeZone';
-import { NoteField } from '~/components/editors/NoteField';
 import { useFormat } from '~/hooks/useFormat';
 import { useSaveChanges } from '~/hooks/useSaveChanges';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { t } from '~/locales';
 import { getTimeZoneCity } from '~/locales/timeZoneText';
 import type { RecordDraft } from '~/types/records';

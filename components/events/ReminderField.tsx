@@ -3,6 +3,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Field } from '~/components/forms';
+import { NotificationBanner } from '~/components/reminders/NotificationBanner';
 import { Banner, Button, ChoicePills } from '~/components/ui';
 import { listReminderOffsets, type EventFields } from '~/domain/calendar/events';
 import { DAYS_PER_WEEK } from '~/domain/calendar/months';
@@ -11,7 +12,6 @@ import { useAccount } from '~/hooks/useAccount';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
 import { useTimeZone } from '~/hooks/useTimeZone';
-import { NotificationBanner } from '~/components/reminders/NotificationBanner';
 import { t } from '~/locales';
 import { formatZonedTime } from '~/locales/timeZoneText';
 

@@ -9,8 +9,8 @@ import type { Holiday } from '~/domain/calendar/holiday';
 import { getMonthOfDay, getMonthRange, type MonthNumber } from '~/domain/calendar/months';
 import { isDayInRange, type DayNumber } from '~/domain/dates';
 import { useMonthAgenda } from '~/hooks/calendar/useCalendarData';
-import { useTimeZone } from '~/hooks/useTimeZone';
 import { useFormat } from '~/hooks/useFormat';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { useToday } from '~/hooks/useToday';
 import { t } from '~/locales';
 

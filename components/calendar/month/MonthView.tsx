@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -20,6 +21,7 @@ import { useDaySelection } from '~/hooks/calendar/useDaySelection';
 import { useIsNarrow } from '~/hooks/calendar/useIsNarrow';
 import { usePageSwipe } from '~/hooks/calendar/usePageSwipe';
 import { useRangeDrag } from '~/hooks/calendar/useRangeDrag';
+import { useAndroidBack } from '~/hooks/setup/useAndroidBack';
 import { useFormat } from '~/hooks/useFormat';
 import { useSheet } from '~/hooks/useSheet';
 import { useToday } from '~/hooks/useToday';
@@ -52,6 +54,7 @@ export function MonthView({
     [drag.gesture, swipe.gesture]
   );
   const { range, expectedTap } = selection;
+  useAndroidBack(useIsFocused() && expectedTap !== null, selection.clearSelection);
 
   return (
     <View className="gap-3">

@@ -15,11 +15,11 @@ import { getDayKind } from '~/domain/calendar/bands';
 import type { DayDetails } from '~/domain/calendar/dayDetails';
 import { toIsoDate } from '~/domain/dates';
 import type { DaySegment, RangeEntry } from '~/domain/ledger';
-import { useTimeZone } from '~/hooks/useTimeZone';
-import { getEntryLabel } from '~/locales/entryText';
 import { useFormat } from '~/hooks/useFormat';
 import type { SheetController } from '~/hooks/useSheet';
+import { useTimeZone } from '~/hooks/useTimeZone';
 import { t } from '~/locales';
+import { getEntryLabel } from '~/locales/entryText';
 
 export function DayEntries({
   sheet,

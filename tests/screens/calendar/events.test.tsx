@@ -107,6 +107,16 @@ describe('event editor', () => {
     expect(screen.getByText('Event reminders are switched off in Settings.')).toBeOnTheScreen();
   });
 
+  it('explains that a reminder cannot arrive while notifications are denied', async () => {
+    const prepare = ({ notificationScheduler }) => {
+      notificationScheduler.permission = 'denied';
+    };
+
+    await renderEditor(buildEvent({ reminderOffsetMin: 0 }), {}, { prepare });
+
+    expect(screen.getByText('Notifications are blocked')).toBeOnTheScreen();
+  });
+
   it('names the time zone when the phone is in another', async () => {
     await renderEditor(buildEvent({ allDay: false, time: '10:30' }), { timeZone: 'Asia/Manila' });
 

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler, Platform } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -140,6 +141,43 @@ describe('two taps', () => {
     await press('Stop selecting');
 
     expect(listSelectedDays()).toHaveLength(0);
+  });
+});
+
+describe('Android’s back button', () => {
+  let addListener;
+  let platform;
+
+  async function pressBack() {
+    const [, handleBack] = addListener.mock.lastCall;
+    act(() => expect(handleBack()).toBe(true));
+    await settle();
+  }
+
+  beforeEach(() => {
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+    addListener = jest.spyOn(BackHandler, 'addEventListener');
+  });
+
+  afterEach(() => {
+    platform.restore();
+    addListener.mockRestore();
+  });
+
+  it('ends a selection', async () => {
+    await press('Select days');
+
+    await pressBack();
+
+    expect(screen.queryByText('Tap the first day')).toBeNull();
+  });
+
+  it('returns from the year to the month', async () => {
+    await press('Show the year');
+
+    await pressBack();
+
+    expect(screen.getByRole('heading', { name: 'March 2027' })).toBeOnTheScreen();
   });
 });
 
