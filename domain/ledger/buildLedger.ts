@@ -36,7 +36,7 @@ export function buildLedger(account: Account, today: DayNumber): Ledger {
   const horizonDay = getNextClose(schedule, Math.max(today, lastEntryDay));
 
   const closeDays = listCloses(schedule, { startDay: openingDay + 1, endDay: horizonDay });
-  const sharedEndDays = [...closeDays, ...schedule.map((rules) => rules.endDay), today];
+  const sharedEndDays = [...closeDays, today];
   const runEndDays = {
     daysOff: listRunEndDays('daysOff', transactions, sharedEndDays),
     vacation: listRunEndDays('vacation', transactions, sharedEndDays),

@@ -1,4 +1,4 @@
-import { ONE_DAY, type Amount } from '~/domain/amounts';
+import { ONE_DAY } from '~/domain/amounts';
 import { getDayCount, type DayNumber } from '~/domain/dates';
 import type { DaySegment } from '~/domain/ledger/days/segments';
 import { getPayRules, type PaySchedule } from '~/domain/ledger/schedule/payRules';
@@ -8,7 +8,10 @@ import type { Activity } from '~/types/records';
 /** For each balance, the days on which a run must end, in ascending order. */
 export type RunEndDays = Record<BalanceKind, readonly DayNumber[]>;
 
-/** Splits the counted days of `segments` into runs. Days that change no balance give none. */
+/**
+ * Splits the counted days of `segments` into runs, at `runEndDays` and wherever the pay rules
+ * change. Neutral days give no run.
+ */
 export function createRunChanges(
   segments: readonly DaySegment[],
   schedule: PaySchedule,
@@ -20,6 +23,7 @@ export function createRunChanges(
     daysOff: createDayCursor(runEndDays.daysOff),
     vacation: createDayCursor(runEndDays.vacation),
   };
+  let rules = getPayRules(schedule, openingDay);
   for (const segment of segments) {
     const effect = getEffect(segment);
     if (effect === 'neutral') {
@@ -28,12 +32,16 @@ export function createRunChanges(
     const balance = segment.dayType === 'vacation' ? 'vacation' : 'daysOff';
     let startDay = Math.max(segment.startDay, openingDay + 1);
     while (startDay <= segment.endDay) {
-      const endDay = Math.min(segment.endDay, getRunEndDay[balance](startDay));
-      const run = { startDay, endDay, amountPerDay: getAmountPerDay(effect, schedule, startDay) };
+      if (startDay > rules.endDay) {
+        rules = getPayRules(schedule, startDay);
+      }
+      const endDay = Math.min(segment.endDay, rules.endDay, getRunEndDay[balance](startDay));
+      const amountPerDay = effect === 'earns' ? rules.accrualRate : -ONE_DAY;
+      const run = { startDay, endDay, amountPerDay };
       changes.push({
         day: endDay,
         balance,
-        amount: run.amountPerDay * getDayCount(run),
+        amount: amountPerDay * getDayCount(run),
         reason: getReason(segment),
         note: segment.entry.record.note,
         sourceType: segment.entry.recordType,
@@ -66,10 +74,6 @@ function getReason({ entry }: DaySegment): RowReason {
     case 'activity':
       return entry.record.kind;
   }
-}
-
-function getAmountPerDay(effect: 'earns' | 'uses', schedule: PaySchedule, day: DayNumber): Amount {
-  return effect === 'earns' ? getPayRules(schedule, day).accrualRate : -ONE_DAY;
 }
 
 /** Returns a function that gives the first of `sortedDays` from `startDay`, which must not decrease. */
