@@ -17,7 +17,10 @@ export function CashOutRiskNotice({
   }
   const figures = { amount: formatAmount(risk.balance), date: formatDate(risk.day) };
   if (risk.type === 'dip') {
-    const message = t('editors.cashOut.dip', { ...figures, days: formatExact(risk.amount) });
+    const message = t(`editors.cashOut.${risk.amount > 0 ? 'dip' : 'dipWithoutCashOut'}`, {
+      ...figures,
+      days: formatExact(risk.amount),
+    });
     return <Banner tone="warning" message={message} />;
   }
   return (

@@ -3,20 +3,19 @@ import sumBy from 'lodash/sumBy';
 import type { EntryRecordType } from './schemas';
 
 import type { Amount } from '~/domain/amounts';
-import { type DayNumber, type DayRange, getRecordRange, toDayNumber } from '~/domain/dates';
+import { type DayRange, getRecordRange, toDayNumber } from '~/domain/dates';
 import {
   type BalanceKind,
   buildLedger,
   type DatedBalance,
   findNegativeClose,
   getBalance,
-  getOpeningEffect,
   type Ledger,
-  type OpeningEffect,
   type SafeCashOut,
 } from '~/domain/ledger';
 import type { DayEntry } from '~/domain/planning/dayEntries';
 import { describeRoom, makeRoom, type RoomEffect } from '~/domain/planning/makeRoom';
+import { type OpeningPreview, previewOpening } from '~/domain/planning/previewOpening';
 import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
 
@@ -32,7 +31,7 @@ export interface EntryPreview {
   result: DatedBalance;
   /** The first close below zero from today or the record's first day, whichever is later. */
   negativeClose: DatedBalance | null;
-  opening: OpeningEffect & { day: DayNumber; isCounted: boolean };
+  opening: OpeningPreview;
 }
 
 export interface RangePreview {
@@ -58,11 +57,7 @@ export function previewEntry(
     change: sumBy(ownRows, 'amount'),
     result: { day: resultDay, balance: getBalance(preview, balance, resultDay) },
     negativeClose: findNegativeClose(preview, balance, Math.max(ledger.today, range.startDay)),
-    opening: {
-      ...getOpeningEffect(ledger, range),
-      day: ledger.openingDay,
-      isCounted: range.endDay > preview.openingDay,
-    },
+    opening: previewOpening(ledger, preview, range),
   };
 }
 
@@ -89,7 +84,7 @@ export function findCashOutRisk(
   preview: EntryPreview | null
 ): CashOutRisk | null {
   if (!preview) {
-    return safe.dip && safe.amount > 0 ? { type: 'dip', amount: safe.amount, ...safe.dip } : null;
+    return safe.dip && { type: 'dip', amount: safe.amount, ...safe.dip };
   }
   const amount = -preview.change;
   if (amount > safe.amount) {

@@ -87,6 +87,14 @@ describe('findCashOutRisk', () => {
     expect(findRisk('5')).toBeNull();
   });
 
+  test('assesses the whole safe figure before an amount is typed', () => {
+    expect(findCashOutRisk(getSafeCashOut(ledger), null)).toMatchObject({
+      type: 'dip',
+      amount: toAmount('9'),
+      balance: toAmount('-4'),
+    });
+  });
+
   test('reports a dip between closes for a safe amount', () => {
     expect(findRisk('9')).toMatchObject({
       type: 'dip',
