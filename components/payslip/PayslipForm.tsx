@@ -30,6 +30,12 @@ export function PayslipForm({ closeDay, laterEdit }: PayslipFormProps): ReactEle
   const vacation = useField(form.fields.control, 'vacation');
   const differences = form.comparisons.filter((comparison) => comparison.difference !== 0);
 
+  /** A vacation figure also settles the missing-figure error, which the days-off field shows. */
+  function changeVacation(text: string): void {
+    vacation.onChange(text);
+    if (daysOff.error) void form.fields.trigger('daysOff');
+  }
+
   function getResult(balance: BalanceKind): FigureProps {
     const label = getBalanceLabel(balance);
     const comparison = form.comparisons.find((candidate) => candidate.balance === balance);
@@ -67,6 +73,7 @@ export function PayslipForm({ closeDay, laterEdit }: PayslipFormProps): ReactEle
         unit={t('payslip.unit')}
         isSigned
         {...vacation}
+        onChange={changeVacation}
       />
       {differences.map((comparison) => (
         <DifferenceCard

@@ -48,7 +48,7 @@ export function BandStrip({ label, range, bands, isClipped }: BandStripProps): R
                   ? 'border border-dashed border-warning/60'
                   : TINT_CLASSES[tone]
               )}>
-              {share >= MIN_SHARE_FOR_ICON && <Icon name={icon} size={15} color={tone} />}
+              {share >= MIN_SHARE_FOR_ICON && <Icon name={icon} size={14} color={tone} />}
               {share >= MIN_SHARE_FOR_COUNT && !(isClipped && isAtEdge) && (
                 <Text variant="label" color={tone} allowFontScaling={false}>
                   {dayCount}

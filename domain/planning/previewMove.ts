@@ -12,6 +12,7 @@ import {
   type Ledger,
   type RangeEntry,
 } from '~/domain/ledger';
+import { type OpeningPreview, previewOpening } from '~/domain/planning/previewOpening';
 import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
 
@@ -38,6 +39,7 @@ export interface MovePreview {
   after: CycleSnapshot;
   entryChanges: EntryChange[];
   negativeClose: DatedBalance | null;
+  opening: OpeningPreview;
 }
 
 /** `changes` must be the `ready` result of `moveCrewChange` for the trip with `tripId`. */
@@ -55,6 +57,7 @@ export function previewMove(ledger: Ledger, tripId: string, changes: RecordChang
     after: getSnapshot(moved, newCycle, range),
     entryChanges: listEntryChanges(ledger, moved, changes),
     negativeClose: findNegativeClose(moved, 'daysOff'),
+    opening: previewOpening(ledger, moved, newCycle),
   };
 }
 

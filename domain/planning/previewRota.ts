@@ -4,17 +4,16 @@ import { type Amount, ONE_DAY } from '~/domain/amounts';
 import { type BandTotal, listBands, sumBands } from '~/domain/calendar/bands';
 import { buildYearOverview, type MonthOverview } from '~/domain/calendar/yearOverview';
 import { type DayRange, getDateParts, intersectRanges } from '~/domain/dates';
-import type { EntryPreview } from '~/domain/editing/previews';
 import {
   buildLedger,
   type DatedBalance,
   getBalance,
   getLowestBalance,
-  getOpeningEffect,
   getPayRules,
   type Ledger,
 } from '~/domain/ledger';
 import { listCycles, type RotaPlan } from '~/domain/planning/planRota';
+import { type OpeningPreview, previewOpening } from '~/domain/planning/previewOpening';
 import { getCycleDayCounts } from '~/domain/planning/rotaPattern';
 import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
@@ -32,7 +31,7 @@ export interface RotaPreview extends DayRange {
   lowestBalance: DatedBalance;
   months: MonthOverview[];
   totals: BandTotal[];
-  opening: EntryPreview['opening'];
+  opening: OpeningPreview;
 }
 
 /** `changes` must be the `ready` result of `planRota` for `plan`. */
@@ -58,11 +57,7 @@ export function previewRota(
     lowestBalance: getLowestBalance(planned, 'daysOff', planRange),
     months: listMonthOverviews(planned, planRange, firstWeekday),
     totals: sumBands(listBands(planned, planRange)),
-    opening: {
-      ...getOpeningEffect(ledger, planRange),
-      day: ledger.openingDay,
-      isCounted: planRange.endDay > planned.openingDay,
-    },
+    opening: previewOpening(ledger, planned, planRange),
   };
 }
 

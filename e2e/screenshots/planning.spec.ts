@@ -1,4 +1,4 @@
-import { pickDate } from '~/e2e/support/device';
+import { pickDate, setOffline } from '~/e2e/support/device';
 import { expect, test } from '~/e2e/support/fixtures';
 import { buildSampleAccount } from '~/e2e/support/sampleAccount';
 import { buildActivity, buildLeave } from '~/tests/support/builders';
@@ -14,6 +14,7 @@ test('rota of a new account', async ({ page, openApp, capture }) => {
   await openApp({ url: '/rota/plan?preset=2/3' });
   await capture('rota-first-use', { isFullLength: true });
 
+  await page.getByRole('button', { name: 'Show all 13 months' }).tap();
   await page
     .getByRole('heading', { name: 'Your calendar' })
     .evaluate((node) => node.scrollIntoView());
@@ -32,6 +33,27 @@ test('rota with an impossible custom pattern', async ({ page, openApp, capture }
   await page.getByRole('radio', { name: 'Custom' }).tap();
   await page.getByRole('textbox', { name: 'Days off' }).fill('2');
   await capture('rota-blocked');
+});
+
+test('rota that could not be saved', async ({ page, openApp, capture }) => {
+  await openApp({ account: buildSampleAccount(), url: '/rota/plan' });
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('The storage quota is exceeded.', 'QuotaExceededError');
+    };
+  });
+  await page.getByRole('button', { name: 'Save rota' }).tap();
+  await expect(page.getByText(/^Couldn’t save/)).toBeVisible();
+  await capture('rota-save-failed');
+});
+
+test('rota saved offline', async ({ page, openApp, capture }) => {
+  await openApp();
+  await setOffline(page, true);
+  await page.getByRole('button', { name: 'Plan rota' }).tap();
+  await page.getByRole('button', { name: 'Save rota' }).tap();
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+  await capture('rota-saved-offline');
 });
 
 test('move absorbed by the leave', async ({ page, openApp, capture }) => {

@@ -94,6 +94,15 @@ describe('checking a payslip', () => {
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
+  test('a vacation figure clears the request for a balance', async () => {
+    await renderAfterClose({ url: MARCH_URL });
+    await press('Save check');
+
+    await typeText('Vacation on your payslip', '2');
+
+    expect(screen.queryByText('Enter at least one balance from your payslip.')).toBeNull();
+  });
+
   test('a check saved offline reaches a second device after reconnecting', async () => {
     const app = await renderAfterClose({ url: MARCH_URL });
     const secondDevice = await act(() => launchSignedInDevice(app.server));

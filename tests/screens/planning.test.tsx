@@ -84,7 +84,7 @@ describe('Plan rota', () => {
 
     await pickDate(FIRST_DAY, '2027-02-20');
 
-    expect(screen.getByText('Already on your payslip')).toBeOnTheScreen();
+    expect(screen.getByText('Partly on your payslip')).toBeOnTheScreen();
   });
 
   test('saves a custom pattern with travel taken from the days on', async () => {
@@ -244,6 +244,13 @@ describe('Crew change moved', () => {
     await renderApp({ account: buildRotaAccount(), url: `/trips/${nextTrip.id}/move` });
 
     expect(screen.getByRole('radio', { name: 'Going out' })).toBeChecked();
+  });
+
+  test('says that days before the opening payslip are not counted', async () => {
+    const profile = { openingDate: '2027-03-05', openingFromPayslip: true };
+    await renderApp({ account: buildRotaAccount({ profile }), url });
+
+    expect(screen.getByText('Partly on your payslip')).toBeOnTheScreen();
   });
 
   test('steps from one day later straight to one day earlier', async () => {

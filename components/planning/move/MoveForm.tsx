@@ -4,6 +4,7 @@ import { ClashAdvice } from './ClashAdvice';
 import { MoveChanges } from './MoveChanges';
 import { OffsetStepper } from './OffsetStepper';
 
+import { OpeningNotice } from '~/components/editors/OpeningNotice';
 import { DateField, Field, FormScreen } from '~/components/forms';
 import { describeProblem } from '~/components/planning/describeProblem';
 import {
@@ -75,6 +76,7 @@ export function MoveForm({ trip }: { trip: Trip }): ReactElement {
           })}
         />
       )}
+      <OpeningNotice preview={preview ?? null} />
       {preview && <MoveChanges preview={preview} />}
     </FormScreen>
   );

@@ -1,9 +1,11 @@
+import groupBy from 'lodash/groupBy';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { TotalTags } from '~/components/calendar/TotalTags';
 import { MiniMonth } from '~/components/calendar/year/MiniMonth';
 import { Button, Text } from '~/components/ui';
+import { getYearOfMonth } from '~/domain/calendar/months';
 import type { RotaPreview } from '~/domain/planning/previewRota';
 import { t } from '~/locales';
 
@@ -13,6 +15,7 @@ export function RotaCalendar({ preview }: { preview: RotaPreview }): ReactElemen
   const [isExpanded, setIsExpanded] = useState(false);
   const { months, totals } = preview;
   const visibleMonths = isExpanded ? months : months.slice(0, COLLAPSED_MONTH_COUNT);
+  const monthsByYear = groupBy(visibleMonths, (overview) => getYearOfMonth(overview.month));
   return (
     <View className="mt-2 gap-2">
       <Text role="heading" variant="label" color="muted">
@@ -21,11 +24,16 @@ export function RotaCalendar({ preview }: { preview: RotaPreview }): ReactElemen
       <View className="px-1.5">
         <TotalTags totals={totals} />
       </View>
-      <View className="-mx-1.5 -mb-3 mt-1 flex-row flex-wrap">
-        {visibleMonths.map((overview) => (
-          <MiniMonth key={overview.month} overview={overview} />
-        ))}
-      </View>
+      {Object.entries(monthsByYear).map(([year, overviews]) => (
+        <View key={year} className="gap-1">
+          <Text variant="strong">{year}</Text>
+          <View className="-mx-1.5 -mb-3 flex-row flex-wrap">
+            {overviews.map((overview) => (
+              <MiniMonth key={overview.month} overview={overview} />
+            ))}
+          </View>
+        </View>
+      ))}
       {visibleMonths.length < months.length && (
         <Button
           variant="text"

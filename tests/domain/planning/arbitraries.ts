@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { toDayNumber, toIsoDate, toRecordDates } from '~/domain/dates';
 import { MAX_DAY, MIN_DAY } from '~/domain/limits';

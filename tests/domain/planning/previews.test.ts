@@ -3,9 +3,9 @@ import { toDayNumber, toIsoDate } from '~/domain/dates';
 import { buildLedger } from '~/domain/ledger';
 import { moveCrewChange } from '~/domain/planning/moveCrewChange';
 import { planRota } from '~/domain/planning/planRota';
-import { getBreakEvenRate } from '~/domain/planning/rotaPattern';
 import { previewMove } from '~/domain/planning/previewMove';
 import { previewRota } from '~/domain/planning/previewRota';
+import { getBreakEvenRate } from '~/domain/planning/rotaPattern';
 import { buildAccount, buildLeave, buildTrip, createTestId } from '~/tests/support/builders';
 
 const TODAY = toDayNumber('2027-03-10');
