@@ -33,7 +33,13 @@ export function createHttpClient(
   { apiUrl, adapter }: HttpTransport,
   connectivity: Connectivity
 ): ApiRequester {
-  const axiosInstance = createAxiosInstance({ baseURL: apiUrl, adapter, maxRedirects: 0 });
+  const axiosInstance = createAxiosInstance({
+    baseURL: apiUrl,
+    adapter,
+    maxRedirects: 0,
+    // Sign-out cannot clear the platform's HTTP disk cache.
+    headers: { 'Cache-Control': 'no-store' },
+  });
   axiosRetry(axiosInstance, {
     retries: MAX_ATTEMPT_COUNT - 1,
     retryCondition: isRetryable,

@@ -6,7 +6,8 @@ import { createHttpClient } from '~/services/http/httpClient';
 import { runWithRetries, startMemoryServer } from '~/tests/support/testDevice';
 
 function sendHealthRequest(faults: LinkFault[], isOnline = true) {
-  const link = createFaultyLink(startMemoryServer().adapter);
+  const serverAdapter = jest.fn(startMemoryServer().adapter);
+  const link = createFaultyLink(serverAdapter);
   link.setFault(() => faults.shift() ?? null);
   const client = createHttpClient(
     { apiUrl: 'https://api.shoredays.test', adapter: link.adapter },
@@ -18,7 +19,7 @@ function sendHealthRequest(faults: LinkFault[], isOnline = true) {
     expectedStatus: 200,
     replySchema: z.object({ status: z.literal('ok') }),
   });
-  return { reply: runWithRetries(reply), routes: link.routes };
+  return { reply: runWithRetries(reply), routes: link.routes, serverAdapter };
 }
 
 it.each<[LinkFault]>([['lostRequest'], ['lostReply'], [{ status: 502, body: 'Bad gateway' }]])(
@@ -59,4 +60,12 @@ it('sends nothing while offline', async () => {
 
   await expect(reply).rejects.toMatchObject({ code: 'offline' });
   expect(routes).toEqual([]);
+});
+
+it('asks the platform not to cache the reply', async () => {
+  const { reply, serverAdapter } = sendHealthRequest([]);
+
+  await reply;
+
+  expect(serverAdapter.mock.lastCall?.[0].headers['Cache-Control']).toBe('no-store');
 });
