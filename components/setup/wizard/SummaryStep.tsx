@@ -78,19 +78,16 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
   return (
     <StepLayout step="summary" footer={footer}>
       <Card tone="accent" className="gap-1">
-        <View className="flex-row flex-wrap gap-2">
-          <View className="min-w-[45%] grow">
-            <Figure
-              label={t('common.daysOff')}
-              value={formatAmount(toAmount(profile.openingDaysOff))}
-            />
-          </View>
-          <View className="min-w-[45%] grow">
-            <Figure
-              label={t('common.vacation')}
-              value={formatAmount(toAmount(profile.openingVacation))}
-            />
-          </View>
+        <View className="flex-row flex-wrap items-end gap-2">
+          <Figure
+            label={t('common.daysOff')}
+            value={formatAmount(toAmount(profile.openingDaysOff))}
+          />
+          <Figure
+            label={t('common.vacation')}
+            value={formatAmount(toAmount(profile.openingVacation))}
+            isTrailing
+          />
         </View>
         <Text variant="caption" color="muted">
           {profile.openingFromPayslip
