@@ -12,6 +12,7 @@ from shoredays.context import AppContext
 from shoredays.mail.senders import MailSender, SmtpSender
 from shoredays.routes import account, auth, live, public, sync
 from shoredays.routes.body_limit import BodyLimitMiddleware
+from shoredays.routes.cache_control import NoStoreMiddleware
 from shoredays.routes.error_handlers import add_error_handlers, describe_error_responses
 from shoredays.settings import Settings, SmtpSettings
 
@@ -42,6 +43,7 @@ def create_api() -> FastAPI:
         app.include_router(module.router)
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=6)
     return app
 

@@ -97,3 +97,7 @@ def test_large_reply_is_gzipped(device):
     device.push_records(trips=build_trips(20))
 
     assert device.send_request("GET", "/sync").headers["Content-Encoding"] == "gzip"
+
+
+def test_reply_must_not_be_cached(device):
+    assert device.send_request("GET", "/sync").headers["Cache-Control"] == "no-store"
