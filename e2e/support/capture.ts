@@ -40,6 +40,10 @@ async function applyVariant(page: Page, { width, height, colorScheme, textScale 
     // An open sheet finds its position again only when its content's height changes.
     await setTextScale(page, 0.5);
     await page.waitForTimeout(RELAYOUT_DURATION_MS);
+    // The height of a searchable sheet follows the window, not the text.
+    await page.setViewportSize({ width, height: height - 1 });
+    await page.waitForTimeout(RELAYOUT_DURATION_MS);
+    await page.setViewportSize({ width, height });
   }
   await setTextScale(page, textScale);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
