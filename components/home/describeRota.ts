@@ -22,6 +22,7 @@ export function describeRota(
   format: Formatter
 ): RotaDescription {
   const { segment, phase, trip } = status;
+  const isAway = segment?.entry.recordType === 'trip';
   const nextTrip = trip
     ? t('home.rota.nextTrip', { range: format.formatDayRange(trip) })
     : t('home.rota.noTrip');
@@ -30,12 +31,12 @@ export function describeRota(
     label: segment ? getSegmentLabel(segment) : t('home.rota.unlogged'),
     progress:
       phase &&
-      t('home.rota.progress', {
+      t(isAway ? 'home.rota.progress' : 'home.rota.progressAshore', {
         dayNumber: today - phase.startDay + 1,
         dayCount: getDayCount(phase),
       }),
     headline: getHeadline(status, today),
-    nextTrip: trip && trip.startDay <= today ? null : nextTrip,
+    nextTrip: isAway ? null : nextTrip,
   };
 }
 

@@ -29,7 +29,7 @@ describe('the rota', () => {
     ['2027-03-13', /On board.*Day 13 of 14.*Home tomorrow/],
     ['2027-03-14', /Travelling home.*Day 14 of 14.*Home today/],
     ['2027-03-16', /Home leave.*Day 2 of 14.*Next trip in 16 days.*Away 1–14 Apr/],
-    ['2027-03-22', /Training.*Day 8 of 14/],
+    ['2027-03-22', /Training.*Day 8 of 14 ashore/],
     ['2027-03-28', /Vacation.*Day 14 of 14/],
     ['2027-03-31', /Today isn’t logged.*Next trip tomorrow/],
     ['2027-04-25', /3 more days ashore.*No next trip planned yet/],

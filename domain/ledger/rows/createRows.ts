@@ -20,7 +20,7 @@ export function createRows(changes: readonly BalanceChange[], today: DayNumber):
     .sort(compareChanges)
     .map((change) => {
       totals[change.balance] += change.amount;
-      // Without a JIT, listing the fields is several times faster and smaller than a spread.
+      // A spread here doubles the ledger's memory, so the fields are listed.
       return {
         day: change.day,
         balance: change.balance,
