@@ -1,5 +1,5 @@
 import type { MoveProblem } from '~/domain/planning/moveCrewChange';
-import type { RotaProblem } from '~/domain/planning/planRota';
+import type { RotaProblem } from '~/domain/planning/rota/planRota';
 import { t } from '~/locales';
 import { describeClash, describeEntry } from '~/locales/entryText';
 import type { Formatter } from '~/services/locale/formatter';

@@ -1,5 +1,5 @@
-import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rotaForm';
-import { ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rotaPattern';
+import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rota/rotaForm';
+import { ROTA_PRESETS, type RotaPattern } from '~/domain/planning/rota/rotaPattern';
 
 /** The rota that Setup suggests a rate for. It is not stored. */
 export interface RotaChoice {

@@ -10,14 +10,14 @@ import {
   planRota,
   type RotaPlan,
   type RotaProblem,
-} from '~/domain/planning/planRota';
-import { previewRota, type RotaPreview } from '~/domain/planning/previewRota';
+} from '~/domain/planning/rota/planRota';
+import { previewRota, type RotaPreview } from '~/domain/planning/rota/previewRota';
 import {
   getDefaultRotaValues,
   rotaFormSchema,
   type RotaFormValues,
   type RotaPrefill,
-} from '~/domain/planning/rotaForm';
+} from '~/domain/planning/rota/rotaForm';
 import { type Editor, useEditor } from '~/hooks/forms/useEditor';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';

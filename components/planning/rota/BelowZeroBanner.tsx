@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '~/components/ui';
 import { isDisplayedNegative } from '~/domain/amounts';
-import type { RotaPreview } from '~/domain/planning/previewRota';
-import { getBreakEvenRate, type RotaPattern } from '~/domain/planning/rotaPattern';
+import type { RotaPreview } from '~/domain/planning/rota/previewRota';
+import { getBreakEvenRate, type RotaPattern } from '~/domain/planning/rota/rotaPattern';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Button, ListGroup, ListRow, Text } from '~/components/ui';
 import { isDisplayedNegative } from '~/domain/amounts';
-import type { CyclePreview } from '~/domain/planning/previewRota';
+import type { CyclePreview } from '~/domain/planning/rota/previewRota';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 

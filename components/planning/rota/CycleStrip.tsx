@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Field } from '~/components/forms';
 import { BandStrip } from '~/components/planning/BandStrip';
 import type { Band } from '~/domain/calendar/bands';
-import { getCycleDayCounts, type RotaPattern } from '~/domain/planning/rotaPattern';
+import { getCycleDayCounts, type RotaPattern } from '~/domain/planning/rota/rotaPattern';
 import { t } from '~/locales';
 
 /** One cycle of `pattern`, to scale. */

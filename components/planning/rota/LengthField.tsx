@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Field } from '~/components/forms';
 import { ChoicePills } from '~/components/ui';
 import { MONTHS_PER_YEAR } from '~/domain/calendar/months';
-import type { RotaPreview } from '~/domain/planning/previewRota';
+import type { RotaPreview } from '~/domain/planning/rota/previewRota';
 import { useField } from '~/hooks/forms/useField';
 import type { RotaControl } from '~/hooks/planning/useRotaForm';
 import { useFormat } from '~/hooks/useFormat';

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Field, NumberField } from '~/components/forms';
 import { type Choice, ChoicePills } from '~/components/ui';
-import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
-import { ROTA_PRESETS } from '~/domain/planning/rotaPattern';
+import { CUSTOM_PRESET_ID } from '~/domain/planning/rota/rotaForm';
+import { ROTA_PRESETS } from '~/domain/planning/rota/rotaPattern';
 import { useField } from '~/hooks/forms/useField';
 import type { RotaControl } from '~/hooks/planning/useRotaForm';
 import { t } from '~/locales';

@@ -6,7 +6,7 @@ import { TotalTags } from '~/components/calendar/TotalTags';
 import { MiniMonth } from '~/components/calendar/year/MiniMonth';
 import { Button, Text } from '~/components/ui';
 import { getYearOfMonth } from '~/domain/calendar/months';
-import type { RotaPreview } from '~/domain/planning/previewRota';
+import type { RotaPreview } from '~/domain/planning/rota/previewRota';
 import { t } from '~/locales';
 
 const COLLAPSED_MONTH_COUNT = 6;

@@ -5,7 +5,7 @@ import { Banner, Button } from '~/components/ui';
 import { toDecimalString } from '~/domain/amounts';
 import { accrualRateSchema } from '~/domain/input';
 import { MAX_ACCRUAL_RATE } from '~/domain/limits';
-import { getBreakEvenRate, type RotaPattern } from '~/domain/planning/rotaPattern';
+import { getBreakEvenRate, type RotaPattern } from '~/domain/planning/rota/rotaPattern';
 import type { PayRuleValues } from '~/domain/profile/payRuleInput';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';

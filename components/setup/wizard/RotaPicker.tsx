@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Field, NumberField } from '~/components/forms';
 import { listPresetChoices } from '~/components/planning/rota/PatternFields';
 import { ChoicePills } from '~/components/ui';
-import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rotaForm';
+import { CUSTOM_PRESET_ID, patternDaysSchema } from '~/domain/planning/rota/rotaForm';
 import type { RotaChoice } from '~/domain/profile/rotaChoice';
 import { describeFieldError } from '~/hooks/forms/useField';
 import { t } from '~/locales';

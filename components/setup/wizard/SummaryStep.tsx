@@ -11,7 +11,7 @@ import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { toAmount } from '~/domain/amounts';
 import { getDayInTimeZone, toDayNumber } from '~/domain/dates';
 import { buildPaySchedule, getNextClose } from '~/domain/ledger';
-import { CUSTOM_PRESET_ID } from '~/domain/planning/rotaForm';
+import { CUSTOM_PRESET_ID } from '~/domain/planning/rota/rotaForm';
 import { getChosenPattern, type RotaChoice } from '~/domain/profile/rotaChoice';
 import { createProfile, type SetupValues } from '~/domain/profile/setupInput';
 import { useFinishSetup } from '~/hooks/setup/useFinishSetup';

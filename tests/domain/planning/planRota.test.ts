@@ -1,7 +1,7 @@
 import { applyResult, formatEntries } from './support';
 
 import { toDayNumber, toIsoDate } from '~/domain/dates';
-import { listCycles, planRota } from '~/domain/planning/planRota';
+import { listCycles, planRota } from '~/domain/planning/rota/planRota';
 import {
   buildAccount,
   buildActivity,

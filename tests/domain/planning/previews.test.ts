@@ -2,10 +2,10 @@ import { toDecimalString } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import { buildLedger } from '~/domain/ledger';
 import { moveCrewChange } from '~/domain/planning/moveCrewChange';
-import { planRota } from '~/domain/planning/planRota';
 import { previewMove } from '~/domain/planning/previewMove';
-import { previewRota } from '~/domain/planning/previewRota';
-import { getBreakEvenRate } from '~/domain/planning/rotaPattern';
+import { planRota } from '~/domain/planning/rota/planRota';
+import { previewRota } from '~/domain/planning/rota/previewRota';
+import { getBreakEvenRate } from '~/domain/planning/rota/rotaPattern';
 import { buildAccount, buildLeave, buildTrip, createTestId } from '~/tests/support/builders';
 
 const TODAY = toDayNumber('2027-03-10');

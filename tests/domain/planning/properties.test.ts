@@ -15,7 +15,7 @@ import { MAX_DAY, MIN_DAY } from '~/domain/limits';
 import { fillUnloggedDays } from '~/domain/planning/homeLeave';
 import { makeRoom } from '~/domain/planning/makeRoom';
 import { moveCrewChange } from '~/domain/planning/moveCrewChange';
-import { planRota } from '~/domain/planning/planRota';
+import { planRota } from '~/domain/planning/rota/planRota';
 import { applyChanges, invertChanges } from '~/domain/recordChanges';
 import { createTestId } from '~/tests/support/builders';
 

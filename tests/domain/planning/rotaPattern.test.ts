@@ -1,5 +1,5 @@
 import { toDecimalString } from '~/domain/amounts';
-import { findPatternProblem, getBreakEvenRate } from '~/domain/planning/rotaPattern';
+import { findPatternProblem, getBreakEvenRate } from '~/domain/planning/rota/rotaPattern';
 
 function buildPattern(overrides) {
   return { travelOutDays: 0, travelBackDays: 0, travelSource: 'daysOff', ...overrides };

@@ -1,5 +1,5 @@
 import { toDayNumber, toIsoDate } from '~/domain/dates';
-import { suggestFirstDay, suggestPattern } from '~/domain/planning/suggestRota';
+import { suggestFirstDay, suggestPattern } from '~/domain/planning/rota/suggestRota';
 import { buildAccount, buildLeave, buildTrip } from '~/tests/support/builders';
 
 const TODAY = toDayNumber('2027-03-10');

@@ -15,7 +15,7 @@ import {
   getCycleDayCounts,
   type PatternProblem,
   type RotaPattern,
-} from '~/domain/planning/rotaPattern';
+} from '~/domain/planning/rota/rotaPattern';
 import { trimEntry } from '~/domain/planning/trimEntry';
 import type { Account } from '~/types/records';
 

@@ -12,9 +12,9 @@ import {
   getPayRules,
   type Ledger,
 } from '~/domain/ledger';
-import { listCycles, type RotaPlan } from '~/domain/planning/planRota';
 import { type OpeningPreview, previewOpening } from '~/domain/planning/previewOpening';
-import { getCycleDayCounts } from '~/domain/planning/rotaPattern';
+import { listCycles, type RotaPlan } from '~/domain/planning/rota/planRota';
+import { getCycleDayCounts } from '~/domain/planning/rota/rotaPattern';
 import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
 

@@ -9,7 +9,7 @@ import {
   MAX_PATTERN_DAYS,
   ROTA_PRESETS,
   type RotaPattern,
-} from '~/domain/planning/rotaPattern';
+} from '~/domain/planning/rota/rotaPattern';
 import type { Account, Trip } from '~/types/records';
 
 const DEFAULT_PATTERN: RotaPattern = {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { type DayNumber, toDayNumber, toIsoDate } from '~/domain/dates';
 import { createIntegerSchema, dateSchema } from '~/domain/input';
-import type { RotaPlan } from '~/domain/planning/planRota';
-import { MAX_PATTERN_DAYS, ROTA_PRESETS } from '~/domain/planning/rotaPattern';
-import { suggestFirstDay, suggestPattern } from '~/domain/planning/suggestRota';
+import type { RotaPlan } from '~/domain/planning/rota/planRota';
+import { MAX_PATTERN_DAYS, ROTA_PRESETS } from '~/domain/planning/rota/rotaPattern';
+import { suggestFirstDay, suggestPattern } from '~/domain/planning/rota/suggestRota';
 import type { Account } from '~/types/records';
 
 export const CUSTOM_PRESET_ID = 'custom';
