@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BalanceCard } from './BalanceCard';
+import { CashOutCard } from './CashOutCard';
 import { FirstUseHero } from './FirstUseHero';
 import { PeriodRows } from './PeriodRows';
 import { QuickActions } from './QuickActions';
 import { RotaHero } from './RotaHero';
-import { SafeCashOutCard } from './SafeCashOutCard';
 
 import { AttentionList } from '~/components/attention/AttentionList';
 import { TabScreen } from '~/components/ui';
@@ -22,7 +22,7 @@ export function HomeScreen(): ReactElement {
           <BalanceCard key={figures.balance} {...figures} />
         ))}
       </View>
-      <SafeCashOutCard {...safeCashOut} />
+      <CashOutCard safe={safeCashOut} />
       {rotaStatus && <QuickActions />}
       <AttentionList />
       <PeriodRows nextCloseDay={nextCloseDay} />
