@@ -5,7 +5,7 @@ import { Banner, ListGroup, ListRow, Logo, StackScreen, Text } from '~/component
 import { getAppVersion } from '~/config/appVersion';
 import { t } from '~/locales';
 
-const CREDITS = ['holidays', 'countries', 'font', 'icons'] as const;
+const CREDITS = ['holidays', 'countries', 'timeZones', 'font', 'icons'] as const;
 
 export default function AboutScreen(): ReactElement {
   return (
