@@ -10,7 +10,8 @@ import { ServiceError } from '~/services/serviceError';
 
 const MAX_ATTEMPT_COUNT = 3;
 const INITIAL_RETRY_DELAY_MS = 250;
-const DEFAULT_TIMEOUT_MS = 20_000;
+// Above the 20 s for which the server may queue a login.
+const DEFAULT_TIMEOUT_MS = 30_000;
 
 function isRetryable(error: AxiosError): boolean {
   return !error.response || error.response.status >= 500;
