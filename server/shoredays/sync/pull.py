@@ -3,6 +3,9 @@
 A push holds the `users` row lock while it writes, and gives each row a `changed_at` above every
 earlier one of that user. So all changes up to a committed `last_changed_at` are visible, and a row
 that changes during a pull moves above that bound, where the next pull finds it.
+
+A page is read from one snapshot, so it still holds that row's earlier version. The app takes a
+record that a full pull lacks, such as the profile, for one that does not exist.
 """
 
 from datetime import datetime
@@ -67,6 +70,7 @@ def read_changes(
 ) -> PullResponse:
     since = since or MIN_TIMESTAMP
     with context.engine.connect() as connection:
+        connection.execution_options(isolation_level="REPEATABLE READ")
         last_changed_at = connection.scalar(
             SELECT_LAST_CHANGED_AT, {"session_id": claims.session_id}
         )

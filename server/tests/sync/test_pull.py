@@ -1,7 +1,9 @@
 import pytest
+from sqlalchemy import event
 
+from shoredays.sync.pull import SELECT_CHANGES
 from tests.support.devices import get_error, log_in
-from tests.support.records import LATER, build_record, build_trip, build_trips
+from tests.support.records import LATER, build_profile, build_record, build_trip, build_trips
 
 
 def test_pull_returns_only_the_changes_after_the_cursor(device):
@@ -50,6 +52,18 @@ def test_record_edited_between_pages_is_delivered_again(device):
     device.push_records(trips=[edit])
 
     assert device.pull_page(cursor)["trips"] == [trips[500], edit]
+
+
+def test_record_edited_during_a_pull_is_not_missing_from_it(client, device):
+    profile = build_profile()
+    device.push_records(profile=profile)
+
+    @event.listens_for(client.app.state.context.engine, "before_execute")
+    def edit_profile(connection, statement, *arguments):
+        if statement is SELECT_CHANGES:
+            device.push_records(profile=profile | {"updatedAt": LATER})
+
+    assert device.pull_page()["profile"] == profile
 
 
 def test_trip_of_1_march_uploaded_later_reaches_a_device_that_synced_on_10_march(client, device):
