@@ -75,14 +75,14 @@ def sign_in_with_code(context: AppContext, email: str, code: str) -> TokenRespon
     with context.orm.begin() as db:
         user = lock_user(db, email)
         if user is not None and consume_code(context, db, user.id, CodePurpose.MAGIC, code):
-            is_first_confirmation = not user.email_confirmed
-            if is_first_confirmation:
+            if not user.email_confirmed:
                 # Somebody else may have registered this address, and must not keep access.
                 user.email_confirmed = True
                 user.password_hash = None
                 revoke_all_sessions(db, user.id)
             tokens = create_session(context, db, user)
-            tokens.password_removed = is_first_confirmation
+            # Not only on the first confirmation, whose reply may have been lost.
+            tokens.password_removed = user.password_hash is None
             return tokens
     raise RequestError(ErrorCode.INVALID_CODE, INVALID_CODE_MESSAGE)
 

@@ -65,7 +65,7 @@ class TokenResponse(AccountDetails):
     access_token: str
     refresh_token: str
     password_removed: bool = Field(
-        description="True when this magic sign-in removed an unconfirmed account's password."
+        description="True on a magic sign-in while the account's password is removed."
     )
 
 

@@ -138,6 +138,14 @@ def test_magic_sign_in_to_an_unconfirmed_address_ends_the_registrants_access(
     assert get_error(send_login(client, device.email)) == (401, "invalid_credentials")
 
 
+def test_removed_password_is_reported_again_after_a_lost_reply(request_code, submit_code):
+    submit_code("magic", request_code("magic"))
+
+    tokens = submit_code("magic", request_code("magic")).json()
+
+    assert tokens["passwordRemoved"] is True
+
+
 def test_magic_sign_in_to_a_confirmed_address_keeps_the_password_and_sessions(
     client, confirmed_device, request_code, submit_code
 ):
