@@ -15,14 +15,14 @@ export const PASSWORD = 'browser-test-password';
 export const createEmail = () => `crew-${randomUUID().slice(0, 8)}@example.com`;
 
 /** Signs up a user on the real server, and returns a client that acts as another of their devices. */
-export async function createUser(account: Account | null) {
+export async function createUser(account: Account | null, apiUrl = API_URL) {
   const email = createEmail();
-  const { data: tokens } = await axios.post(`${API_URL}/auth/signup`, {
+  const { data: tokens } = await axios.post(`${apiUrl}/auth/signup`, {
     email,
     password: PASSWORD,
   });
   const client = axios.create({
-    baseURL: API_URL,
+    baseURL: apiUrl,
     headers: { Authorization: `Bearer ${tokens.accessToken}` },
   });
 
