@@ -1,38 +1,47 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
 import { type ComponentProps, type ReactElement, useEffect, useEffectEvent } from 'react';
 import { Platform } from 'react-native';
 
-import { toIsoDate } from '~/domain/dates';
+import { getDayInTimeZone, toIsoDate } from '~/domain/dates';
 import { MAX_DAY, MIN_DAY } from '~/domain/limits';
+import { getZonedTimestampMs } from '~/domain/reminders';
 import type { DatePicker, DatePickerProps } from '~/services/interaction/datePicker';
 
 type AndroidOptions = Parameters<typeof DateTimePickerAndroid.open>[0];
 type SharedOptions = Pick<
   ComponentProps<typeof DateTimePicker>,
-  'value' | 'minimumDate' | 'maximumDate' | 'onValueChange'
+  'value' | 'minimumDate' | 'maximumDate' | 'timeZoneName' | 'onValueChange'
 >;
 
-// The native pickers take instants in the phone's time zone. A date is passed as local noon and a
-// time on a date without clock changes, so that neither can shift.
-const toLocalNoon = (isoDate: string): Date => parseISO(`${isoDate}T12:00`);
-
-function getSharedOptions({ mode, value, onChange }: DatePickerProps): SharedOptions {
-  if (mode === 'time') {
-    return {
-      value: parseISO(`2020-01-15T${value}`),
-      onValueChange: (_event, date) => onChange(format(date, 'HH:mm')),
-    };
-  }
+// The native pickers exchange instants. Each is converted in a named time zone, because Hermes
+// caches the local offset of `Date` and keeps it after the phone changes zone.
+function getDateOptions({ value, locale: { timeZone }, onChange }: DatePickerProps): SharedOptions {
+  const toNoon = (isoDate: string): Date =>
+    new Date(getZonedTimestampMs(isoDate, '12:00', timeZone));
   return {
-    value: toLocalNoon(value),
-    minimumDate: toLocalNoon(toIsoDate(MIN_DAY)),
-    maximumDate: toLocalNoon(toIsoDate(MAX_DAY)),
-    onValueChange: (_event, date) => onChange(format(date, 'yyyy-MM-dd')),
+    timeZoneName: timeZone,
+    value: toNoon(value),
+    minimumDate: toNoon(toIsoDate(MIN_DAY)),
+    maximumDate: toNoon(toIsoDate(MAX_DAY)),
+    onValueChange: (_event, date) =>
+      onChange(toIsoDate(getDayInTimeZone(date.getTime(), timeZone))),
   };
 }
 
+/** UTC has no clock changes, so every time of day exists in it. */
+function getTimeOptions({ value, onChange }: DatePickerProps): SharedOptions {
+  return {
+    timeZoneName: 'UTC',
+    value: new Date(`2000-01-01T${value}:00Z`),
+    onValueChange: (_event, date) => onChange(date.toISOString().slice(11, 16)),
+  };
+}
+
+function getSharedOptions(props: DatePickerProps): SharedOptions {
+  return props.mode === 'date' ? getDateOptions(props) : getTimeOptions(props);
+}
+
+// Without a `locale`, the picker takes its first weekday and clock from the phone's settings.
 function IosPicker(props: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
@@ -56,6 +65,7 @@ function AndroidPicker(props: DatePickerProps): null {
       is24Hour: locale.uses24HourClock,
       firstDayOfWeek: locale.firstWeekday as AndroidOptions['firstDayOfWeek'],
       onDismiss,
+      onError: onDismiss,
     })
   );
   useEffect(() => {
