@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 /** A calendar date as the number of days since 1970-01-01. It has no time and no time zone. */
 export type DayNumber = number;
 
@@ -78,14 +80,20 @@ export function intersectRanges(first: DayRange, second: DayRange): DayRange | n
   return startDay <= endDay ? { startDay, endDay } : null;
 }
 
+// Hermes on Android searches every time zone name each time a format is constructed.
+const getNumericDateFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+    })
+);
+
 /** Returns the calendar date in `timeZone` at `timestampMs`, whatever the device's time zone. */
 export function getDayInTimeZone(timestampMs: number, timeZone: string): DayNumber {
-  const parts = new Intl.DateTimeFormat('en-US', {
-    timeZone,
-    year: 'numeric',
-    month: 'numeric',
-    day: 'numeric',
-  }).formatToParts(timestampMs);
+  const parts = getNumericDateFormat(timeZone).formatToParts(timestampMs);
   const getPart = (type: Intl.DateTimeFormatPartTypes): number =>
     Number(parts.find((part) => part.type === type)?.value);
   return fromDateParts(getPart('year'), getPart('month'), getPart('day'));

@@ -37,12 +37,14 @@ export interface DateFormatter {
 }
 
 export function createDateFormatter(locale: DeviceLocale, currentYear: number): DateFormatter {
+  // Hermes on iOS ignores the `calendar` option, so the tag selects the Gregorian calendar.
+  const languageTag = `${locale.languageTag}-u-ca-gregory`;
+
   // Constructing an Intl.DateTimeFormat is slow on Hermes, so each is built on first use.
   function createFormat(options: Intl.DateTimeFormatOptions): (timestampMs: number) => string {
     const getFormat = once(
       () =>
-        new Intl.DateTimeFormat(locale.languageTag, {
-          calendar: 'gregory',
+        new Intl.DateTimeFormat(languageTag, {
           timeZone: 'UTC',
           ...options,
         })

@@ -1,5 +1,5 @@
 export interface DeviceLocale {
-  /** BCP 47 tag, such as `en-GB`. */
+  /** BCP 47 tag without extensions, such as `en-GB`. */
   languageTag: string;
   /** ISO 3166-1 alpha-2 code of the phone's region setting. */
   countryCode: string | null;
