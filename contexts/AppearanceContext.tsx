@@ -26,7 +26,7 @@ export const AppearanceContext = createContext<AppearanceSetting | null>(null);
 /** Renders its children only after the stored choice is applied, so no frame has the wrong theme. */
 export function AppearanceProvider({ children }: PropsWithChildren): ReactElement | null {
   const { storage } = useServices();
-  const palette = PALETTES[useColorScheme().colorScheme ?? 'light'];
+  const currentScheme = useColorScheme().colorScheme ?? 'light';
   const [appearance, setAppearance] = useState<Appearance | null>(null);
 
   const applyAppearance = useCallback((nextAppearance: Appearance) => {
@@ -51,6 +51,8 @@ export function AppearanceProvider({ children }: PropsWithChildren): ReactElemen
   );
 
   if (!setting) return null;
+  // A phone confirms `colorScheme.set` in a later event, so a fixed choice does not wait for it.
+  const palette = PALETTES[setting.appearance === 'system' ? currentScheme : setting.appearance];
   return (
     <AppearanceContext value={setting}>
       <PaletteContext value={palette}>{children}</PaletteContext>

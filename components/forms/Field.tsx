@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Icon, Text } from '~/components/ui';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 export interface FieldProps {
   label?: string;
@@ -18,6 +19,7 @@ export function Field({
   maxErrorFontScale = 2,
   children,
 }: PropsWithChildren<FieldProps & { maxErrorFontScale?: number }>): ReactElement {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {!!label && (

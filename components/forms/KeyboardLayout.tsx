@@ -20,6 +20,8 @@ export function KeyboardLayout({
       <KeyboardAwareScrollView
         bottomOffset={footerHeight + INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        // The iOS number pads have no key that closes them.
+        keyboardDismissMode="interactive"
         style={{ flex: 1 }}
         contentContainerStyle={{
           gap: 12,

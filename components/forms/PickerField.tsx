@@ -4,12 +4,11 @@ import { twMerge } from 'tailwind-merge';
 
 import { Field, type FieldProps } from './Field';
 
-import { Button, Icon, Sheet, Text, Touchable } from '~/components/ui';
+import { Button, Dialog, Icon, Text, Touchable } from '~/components/ui';
 import { toDayNumber } from '~/domain/dates';
 import { useColors } from '~/hooks/useColors';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
-import { useSheet } from '~/hooks/useSheet';
 import { t } from '~/locales';
 
 export interface PickerFieldProps extends FieldProps {
@@ -33,21 +32,22 @@ function PickerField({
   const { presentation, Picker } = useServices().datePicker;
   const { locale, formatWeekdayDate, formatTime } = useFormat();
   const { accent } = useColors();
-  const sheet = useSheet();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(false);
   const text = mode === 'date' ? formatWeekdayDate(toDayNumber(value)) : formatTime(value);
 
   function openPicker(): void {
     Keyboard.dismiss();
-    if (presentation === 'inline') {
-      sheet.open();
-    } else {
-      setIsDialogOpen(true);
-    }
+    setIsOpen(true);
+  }
+
+  function closePicker(): void {
+    setIsOpen(false);
   }
 
   function handleChange(nextValue: string): void {
-    setIsDialogOpen(false);
+    if (presentation === 'dialog') {
+      closePicker();
+    }
     onChange(nextValue);
   }
 
@@ -59,7 +59,7 @@ function PickerField({
       locale={locale}
       accentColor={accent}
       onChange={handleChange}
-      onDismiss={() => setIsDialogOpen(false)}
+      onDismiss={closePicker}
     />
   );
 
@@ -86,12 +86,13 @@ function PickerField({
           <Text variant="heading">{text}</Text>
         </Touchable>
       </Field>
-      {isDialogOpen && picker}
-      {presentation === 'inline' && (
-        <Sheet controller={sheet} title={label}>
-          <View className="items-center">{picker}</View>
-          <Button label={t('common.done')} onPress={() => sheet.close()} />
-        </Sheet>
+      {isOpen && presentation === 'dialog' && picker}
+      {isOpen && presentation === 'inline' && (
+        // Not a Sheet: its drag gesture activates before the picker's wheels can scroll.
+        <Dialog isWide title={label} onDismiss={closePicker}>
+          <View className="my-2 items-center">{picker}</View>
+          <Button label={t('common.done')} onPress={closePicker} />
+        </Dialog>
       )}
     </>
   );

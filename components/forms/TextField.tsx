@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, TextInput, type TextInputProps, View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Field, type FieldProps } from './Field';
@@ -45,7 +45,10 @@ export function TextField({
           accessibilityHint={error ?? hint}
           maxFontSizeMultiplier={2}
           placeholderTextColor={colors.muted}
-          cursorColor={colors.accent}
+          // Android takes the cursor and a translucent highlight from its theme's accent colour.
+          selectionColor={Platform.OS === 'ios' ? colors.accent : undefined}
+          // The default blurs the input, which closes the keyboard before the next field opens it.
+          submitBehavior={inputProps.enterKeyHint === 'next' ? 'submit' : undefined}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}

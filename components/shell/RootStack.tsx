@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useColors } from '~/hooks/useColors';
 import { useSession } from '~/hooks/useSession';
@@ -33,17 +34,21 @@ const EDITOR_OPTIONS = {
   gestureEnabled: false,
 } as const;
 
+// react-native-screens plays its own transitions whatever the Reduce Motion setting is.
+const REDUCED_MOTION_EDITOR_OPTIONS = { ...EDITOR_OPTIONS, animation: 'fade' } as const;
+
 /** When a guard closes the current route, the first open route below replaces it. */
 export function RootStack(): ReactElement {
   const { background } = useColors();
   const { status } = useSession();
   const isSignedIn = status === 'ready' || status === 'needsSetup';
+  const editorOptions = useReducedMotion() ? REDUCED_MOTION_EDITOR_OPTIONS : EDITOR_OPTIONS;
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: background } }}>
       <Stack.Protected guard={status === 'ready'}>
         <Stack.Screen name="(tabs)" />
         {EDITOR_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} options={EDITOR_OPTIONS} />
+          <Stack.Screen key={name} name={name} options={editorOptions} />
         ))}
         {DETAIL_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

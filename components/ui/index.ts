@@ -26,4 +26,5 @@ export { ScreenHeader } from './layout/ScreenHeader';
 export { StackScreen } from './layout/StackScreen';
 export { TabScreen } from './layout/TabScreen';
 export { TitleRow } from './layout/TitleRow';
+export { Dialog } from './overlays/Dialog';
 export { Sheet } from './overlays/Sheet';

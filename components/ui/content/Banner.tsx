@@ -5,6 +5,7 @@ import { Card } from './Card';
 
 import { Icon, type IconName } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 
 const ICONS = {
   negative: 'alert-circle',
@@ -30,6 +31,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const isAlert = tone === 'negative' || tone === 'warning';
+  useAnnouncement(tone === 'negative' ? (title ?? message) : undefined);
   return (
     <Card tone={tone} className="gap-2.5 p-3.5">
       <View

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from './IconButton';
 
 import { Text } from '~/components/ui/base/Text';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
 
@@ -18,8 +19,11 @@ interface StepperProps {
 /** A ListGroup row that changes an integer by one. */
 export function Stepper({ label, value, min, max, onChange }: StepperProps): ReactElement {
   const { haptics } = useServices();
+  const [hasChanged, setHasChanged] = useState(false);
+  useAnnouncement(hasChanged ? String(value) : undefined);
   function changeBy(difference: number): void {
     haptics.signalSelection();
+    setHasChanged(true);
     onChange(value + difference);
   }
   return (

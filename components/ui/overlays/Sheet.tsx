@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -31,6 +32,21 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
+  const isFocused = useIsFocused();
+
+  // A swipe down calls the `onClose` that ActionSheet received in its first render.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  }, [onClose]);
+
+  // A sheet is a native modal, so it would cover a screen that a link or a reminder opens.
+  useEffect(() => {
+    if (!isFocused && sheetRef.current?.isOpen()) {
+      close();
+    }
+  }, [isFocused, sheetRef, close]);
+
   return (
     <ActionSheet
       ref={sheetRef}
@@ -40,7 +56,7 @@ export function Sheet({
       defaultOverlayOpacity={0.5}
       backdropProps={{ accessible: false, focusable: false }}
       onClose={() => {
-        onClose?.();
+        onCloseRef.current?.();
         handleClose();
       }}
       indicatorStyle={{ backgroundColor: colors.border, width: 40, height: 5, marginTop: 8 }}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -25,6 +26,7 @@ export function Snackbar({
   onDismiss,
 }: SnackbarContent & { onDismiss(): void }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   function handleAction(): void {
     onDismiss();
     action?.onPress();
@@ -32,7 +34,7 @@ export function Snackbar({
   return (
     <Animated.View
       entering={FadeInDown.duration(180)}
-      style={[styles.container, { bottom: bottom + BOTTOM_OFFSET }]}>
+      style={[styles.container, { bottom: Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET }]}>
       <View className="flex-row items-center rounded-2xl bg-text py-1 pl-4 pr-1">
         <Text
           variant="row"
