@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { ACCEPTED_REPLY, type ApiRequester, NO_CONTENT_REPLY } from '~/services/http/apiRequest';
-import { getErrorCode, ServiceError } from '~/services/serviceError';
+import { type ApiErrorCode, getErrorCode, ServiceError } from '~/services/serviceError';
 import type { components } from '~/types/api';
 
 export type AccountDetails = components['schemas']['AccountDetails'];
@@ -22,12 +22,17 @@ const tokensSchema = detailsSchema.extend({
 const DETAILS_REPLY = { expectedStatus: 200, replySchema: detailsSchema };
 const TOKENS_REPLY = { expectedStatus: 200, replySchema: tokensSchema };
 
+interface Credentials {
+  email: string;
+  password: string;
+}
+
 interface TokenRequestBodies {
-  '/auth/signup': { email: string; password: string };
-  '/auth/login': { email: string; password: string };
+  '/auth/signup': Credentials;
+  '/auth/login': Credentials;
   '/auth/refresh': { refreshToken: string };
   '/auth/magic/confirm': { email: string; code: string };
-  '/auth/reset/confirm': { email: string; code: string; password: string };
+  '/auth/reset/confirm': Credentials & { code: string };
 }
 
 export function requestTokens<Path extends keyof TokenRequestBodies>(
@@ -38,21 +43,42 @@ export function requestTokens<Path extends keyof TokenRequestBodies>(
   return client.sendRequest({ method: 'POST', path, body, ...TOKENS_REPLY });
 }
 
-export async function createAccount(
+/**
+ * Returns the error handler of a request that sets a password. If an attempt took effect but its
+ * reply was lost, the retry fails with `replayErrorCode`, and a login finds out whether it did.
+ */
+function createLoginFallback(
   client: ApiRequester,
-  credentials: TokenRequestBodies['/auth/signup']
-): Promise<TokenResponse> {
-  try {
-    return await requestTokens(client, '/auth/signup', credentials);
-  } catch (error) {
-    // The attempt whose reply was lost may be the one that took the address.
-    const isOwnAccountPossible =
-      error instanceof ServiceError && error.code === 'email_taken' && error.wasRetried;
-    if (!isOwnAccountPossible) throw error;
+  credentials: Credentials,
+  replayErrorCode: ApiErrorCode
+): (error: unknown) => Promise<TokenResponse> {
+  return async (error) => {
+    const isReplayPossible =
+      error instanceof ServiceError && error.code === replayErrorCode && error.wasRetried;
+    if (!isReplayPossible) throw error;
     return requestTokens(client, '/auth/login', credentials).catch((loginError: unknown) =>
       Promise.reject(getErrorCode(loginError) === 'invalid_credentials' ? error : loginError)
     );
-  }
+  };
+}
+
+export function createAccount(
+  client: ApiRequester,
+  credentials: Credentials
+): Promise<TokenResponse> {
+  return requestTokens(client, '/auth/signup', credentials).catch(
+    createLoginFallback(client, credentials, 'email_taken')
+  );
+}
+
+export function resetPassword(
+  client: ApiRequester,
+  credentials: Credentials,
+  code: string
+): Promise<TokenResponse> {
+  return requestTokens(client, '/auth/reset/confirm', { ...credentials, code }).catch(
+    createLoginFallback(client, credentials, 'invalid_code')
+  );
 }
 
 export async function requestMailedCode(

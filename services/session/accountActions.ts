@@ -10,6 +10,7 @@ import {
   requestConfirmationCode,
   requestMailedCode,
   requestTokens,
+  resetPassword,
   revokeRefreshToken,
   submitConfirmationCode,
 } from '~/services/auth/accountApi';
@@ -56,17 +57,15 @@ export function createAccountActions(
   }
 
   return {
-    signUp: (email, password) => createAccount(httpClient, { email, password }).then(beginSession),
+    signUp: (email, password) => beginSession(createAccount(httpClient, { email, password })),
     signIn: (email, password) =>
-      requestTokens(httpClient, '/auth/login', { email, password }).then(beginSession),
+      beginSession(requestTokens(httpClient, '/auth/login', { email, password })),
     requestMagicLink: (email) => requestMailedCode(httpClient, '/auth/magic', email),
     confirmMagicLink: (email, code) =>
-      requestTokens(httpClient, '/auth/magic/confirm', { email, code }).then(beginSession),
+      beginSession(requestTokens(httpClient, '/auth/magic/confirm', { email, code })),
     requestReset: (email) => requestMailedCode(httpClient, '/auth/reset', email),
     confirmReset: (email, code, password) =>
-      requestTokens(httpClient, '/auth/reset/confirm', { email, code, password }).then(
-        beginSession
-      ),
+      beginSession(resetPassword(httpClient, { email, password }, code)),
     async confirmEmail(code) {
       const { client } = requireSignedIn(phase.getValue()).userSession;
       const { userId, emailConfirmed } = await submitConfirmationCode(client, code);

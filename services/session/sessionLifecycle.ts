@@ -12,13 +12,13 @@ import {
 import { startUserSession } from './userSession';
 
 import type { AccountServices } from '~/services/accountServices';
-import type { TokenResponse } from '~/services/auth/accountApi';
+import { revokeRefreshToken, type TokenResponse } from '~/services/auth/accountApi';
 import type { RevocationCode } from '~/services/auth/authorizedClient';
 import { toStoredTokens } from '~/services/auth/storedTokens';
 import type { StoredTokens } from '~/services/auth/tokenStore';
 import type { ApiRequester } from '~/services/http/apiRequest';
 import { createObservable, type ReadonlyObservable } from '~/services/observable';
-import { throwStorageError } from '~/services/serviceError';
+import { ServiceError, throwStorageError } from '~/services/serviceError';
 import { openRecordStore, type RecordStore } from '~/services/store/recordStore';
 import { createTaskQueue } from '~/services/taskQueue';
 
@@ -30,7 +30,8 @@ export interface SessionLifecycle {
   phase: ReadonlyObservable<SessionPhase>;
   /** Loads the last sign-in from the device. It needs no network. */
   restoreSession(): Promise<void>;
-  beginSession(response: TokenResponse): Promise<void>;
+  /** Drops `reply` if another sign-in or a sign-out is made before it arrives. */
+  beginSession(reply: Promise<TokenResponse>): Promise<void>;
   updateUser(userId: string, changedFields: Partial<SessionUser>): Promise<void>;
   /** Removes the user's data from the device, unless `notifyServer` rejects. */
   endSession(reason: EndReason, notifyServer: NotifyServer): Promise<void>;
@@ -45,6 +46,8 @@ export function createSessionLifecycle(
   const { storage, tokenStore } = services;
   const phase = createObservable<SessionPhase>({ name: 'loading' });
   const { enqueue } = createTaskQueue();
+  // Increases with each sign-in and sign-out.
+  let epoch = 0;
 
   async function stopUserSession(): Promise<void> {
     const current = phase.getValue();
@@ -89,7 +92,13 @@ export function createSessionLifecycle(
     phase.setValue(await loadPhase().catch(() => ({ name: 'storageUnreadable' as const })));
   }
 
-  async function beginSession(response: TokenResponse): Promise<void> {
+  async function beginSession(response: TokenResponse, requestEpoch: number): Promise<void> {
+    if (requestEpoch !== epoch) {
+      revokeRefreshToken(httpClient, response.refreshToken).catch(noop);
+      throw new ServiceError('signed_out', `Sign-in epoch is ${requestEpoch}, not ${epoch}`);
+    }
+    epoch += 1;
+
     const { userId, email, emailConfirmed, passwordRemoved } = response;
     const tokens = toStoredTokens(response, services.clock.now());
     const record: SessionRecord = {
@@ -154,6 +163,7 @@ export function createSessionLifecycle(
     await notifyServer(current);
     if (!('record' in current)) return;
 
+    epoch += 1;
     await stopUserSession();
     try {
       await removeDeviceData(services, current.record);
@@ -168,7 +178,11 @@ export function createSessionLifecycle(
     phase,
     updateUser,
     restoreSession: () => enqueue(restoreSession),
-    beginSession: (response) => enqueue(() => beginSession(response)),
+    async beginSession(reply) {
+      const requestEpoch = epoch;
+      const response = await reply;
+      await enqueue(() => beginSession(response, requestEpoch));
+    },
     endSession: (reason, notifyServer) => enqueue(() => endSession(reason, notifyServer)),
     stop: () => enqueue(stopUserSession),
   };
