@@ -1,7 +1,9 @@
+import noop from 'lodash/noop';
+
 import type { KeyWrite } from './atomicWriter';
 import type { KeyValueStorage } from './keyValueStorage';
 import { getRecordKey, type RecordEntry } from './recordEntry';
-import { decodeValue, type UserKeys } from './storageFormat';
+import { decodeValue, encodeValue, type UserKeys } from './storageFormat';
 import { buildAccount, type StoreSnapshot, type SyncProgress } from './storeSnapshot';
 
 const INITIAL_PROGRESS: SyncProgress = {
@@ -10,7 +12,7 @@ const INITIAL_PROGRESS: SyncProgress = {
   lastSyncedAt: null,
 };
 
-/** Reads one user's entries, with `recoveredWrites` from the journal laid over them. */
+/** Reads one user's entries, with the journal's `recoveredWrites` applied, and drops corrupt ones. */
 export async function loadSnapshot(
   storage: KeyValueStorage,
   { recordPrefix, progressKey }: UserKeys,
@@ -22,21 +24,24 @@ export async function loadSnapshot(
     ...(await storage.multiGet([progressKey, ...recordKeys])),
     ...recoveredWrites,
   ]);
-  const progress = decodeValue<SyncProgress>(texts.get(progressKey) ?? null) ?? INITIAL_PROGRESS;
+  let progress = decodeValue<SyncProgress>(texts.get(progressKey) ?? null) ?? INITIAL_PROGRESS;
   texts.delete(progressKey);
 
   const entries = new Map<string, RecordEntry>();
-  let hasCorruptEntry = false;
-  for (const text of texts.values()) {
+  const corruptKeys: string[] = [];
+  for (const [key, text] of texts) {
     const entry = decodeValue<RecordEntry>(text);
     if (entry) entries.set(getRecordKey(entry), entry);
-    else if (text !== null) hasCorruptEntry = true;
+    else if (text !== null) corruptKeys.push(key);
   }
 
-  return {
-    entries,
-    account: buildAccount(entries, null, new Set()),
-    // A full pull replaces a corrupt entry with the server's version.
-    progress: hasCorruptEntry ? { ...progress, cursor: null } : progress,
-  };
+  if (corruptKeys.length > 0) {
+    // A full pull fetches the server's versions. If a write fails, the next start repeats both.
+    progress = { ...progress, cursor: null };
+    await storage
+      .setItem(progressKey, encodeValue(progress))
+      .then(() => storage.multiRemove(corruptKeys))
+      .catch(noop);
+  }
+  return { entries, account: buildAccount(entries, null, new Set()), progress };
 }

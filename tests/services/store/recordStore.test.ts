@@ -212,4 +212,19 @@ describe('opening', () => {
     expect([...entries.keys()]).toEqual(['profile/profile']);
     expect(progress.cursor).toBeNull();
   });
+
+  it('still asks for the full pull after a restart before it', async () => {
+    await store.saveProgress({ cursor: '7' });
+    storage.items.set(tripKey, '{"formatVer');
+    await openStore();
+
+    expect((await openStore()).snapshot.getValue().progress.cursor).toBeNull();
+  });
+
+  it('asks for no second full pull when the server lacks the corrupt entry', async () => {
+    storage.items.set(tripKey, '{"formatVer');
+    await (await openStore()).saveProgress({ cursor: '8' });
+
+    expect((await openStore()).snapshot.getValue().progress.cursor).toBe('8');
+  });
 });
