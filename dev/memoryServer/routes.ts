@@ -65,13 +65,12 @@ export function createRoutes(
     'POST /auth/magic': ({ body }) => mailCodeIfRegistered(body.email, 'magic'),
     'POST /auth/magic/confirm': ({ body }) => {
       const user = users.consumeCode(users.findUser(body.email), 'magic', body.code);
-      const passwordRemoved = !user.emailConfirmed;
-      if (passwordRemoved) {
+      if (!user.emailConfirmed) {
         user.password = null;
         user.emailConfirmed = true;
         sessions.revokeSessions(user);
       }
-      return [200, { ...sessions.createSession(user), passwordRemoved }];
+      return [200, { ...sessions.createSession(user), passwordRemoved: user.password === null }];
     },
     'POST /auth/reset': ({ body }) => mailCodeIfRegistered(body.email, 'reset'),
     'POST /auth/reset/confirm': ({ body }) => {
@@ -87,7 +86,8 @@ export function createRoutes(
       return [202];
     }),
     'POST /auth/email/confirm': withUser((user, { body }) => {
-      users.consumeCode(user, 'confirm', body.code).emailConfirmed = true;
+      if (!user.emailConfirmed) users.consumeCode(user, 'confirm', body.code);
+      user.emailConfirmed = true;
       return [200, getDetails(user)];
     }),
     'GET /account': withUser((user) => [200, getDetails(user)]),

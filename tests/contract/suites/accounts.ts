@@ -147,6 +147,13 @@ export function describeAccounts(getServer: () => ContractServer) {
       });
     });
 
+    it('accepts a repeated confirmation of the address', async () => {
+      const code = await getServer().readMailedCode(user.email, 'confirm');
+      await user.call('POST /auth/email/confirm', { code });
+
+      expect((await user.call('POST /auth/email/confirm', { code })).status).toBe(200);
+    });
+
     it('reports a deleted account for both of its tokens', async () => {
       expect((await user.call('DELETE /account')).status).toBe(204);
 

@@ -1,7 +1,7 @@
 import type { MemoryServer } from '~/dev/memoryServer/memoryServer';
 import { PORTAL_HTML } from '~/dev/standIns/faultyLink';
 import { buildAccount } from '~/tests/support/builders';
-import { TEST_EMAIL } from '~/tests/support/seedSignedInDevice';
+import { TEST_EMAIL, TEST_PASSWORD } from '~/tests/support/seedSignedInDevice';
 import {
   flushPromises,
   launchSignedInDevice,
@@ -17,7 +17,13 @@ let device: TestDevice;
 
 beforeEach(async () => {
   server = startMemoryServer();
-  device = await launchSignedInDevice(server, buildAccount());
+  server.seedUser({
+    email: TEST_EMAIL,
+    password: TEST_PASSWORD,
+    account: buildAccount(),
+    isEmailConfirmed: false,
+  });
+  device = await launchSignedInDevice(server);
 });
 
 function expireTokenOnServerOnly() {
