@@ -1,29 +1,13 @@
-import noop from 'lodash/noop';
 import type { ReactElement } from 'react';
 
+import { RemoveCopyButton } from '~/components/auth/RemoveCopyButton';
 import { ExportRecordsButton } from '~/components/shell/ExportRecordsButton';
-import { Button, MessageScreen } from '~/components/ui';
-import { useConfirm } from '~/hooks/useConfirm';
+import { MessageScreen } from '~/components/ui';
 import { useSession } from '~/hooks/useSession';
 import { t } from '~/locales';
 
 export default function AccountDeletedScreen(): ReactElement {
-  const { user, removeLocalCopy } = useSession();
-  const confirm = useConfirm();
-
-  async function confirmRemoval(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('auth.deletedElsewhere.confirmTitle'),
-      message: t('auth.deletedElsewhere.confirmMessage'),
-      confirmLabel: t('auth.deletedElsewhere.confirm'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      // A failure changes the session status, which shows the storage error.
-      await removeLocalCopy().catch(noop);
-    }
-  }
-
+  const { user } = useSession();
   return (
     <MessageScreen
       icon="account-off-outline"
@@ -31,10 +15,10 @@ export default function AccountDeletedScreen(): ReactElement {
       title={t('auth.deletedElsewhere.title')}
       message={t('auth.deletedElsewhere.message', { email: user?.email })}>
       <ExportRecordsButton variant="filled" />
-      <Button
+      <RemoveCopyButton
         variant="destructive"
         label={t('auth.deletedElsewhere.remove')}
-        onPress={confirmRemoval}
+        warning={t('auth.deletedElsewhere.removeWarning')}
       />
     </MessageScreen>
   );

@@ -1,4 +1,4 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useNavigation } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { CodeForm } from '~/components/auth/CodeForm';
@@ -13,6 +13,7 @@ import { t } from '~/locales';
 export default function ResetPasswordScreen(): ReactElement {
   const { user, requestReset, confirmReset } = useSession();
   const showSnackbar = useSnackbar();
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const startRoute = useStartRoute();
   const [hasSignedIn, setHasSignedIn] = useState(false);
@@ -20,10 +21,10 @@ export default function ResetPasswordScreen(): ReactElement {
   async function savePassword(email: string, code: string, password: string): Promise<void> {
     await confirmReset(email, code, password);
     showSnackbar({ message: t('auth.reset.done') });
-    if (user) {
-      goBack();
-    } else {
+    if (!user) {
       setHasSignedIn(true);
+    } else if (navigation.isFocused()) {
+      goBack();
     }
   }
 

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AuthScreen } from '~/components/auth/AuthScreen';
 import { CredentialsForm } from '~/components/auth/CredentialsForm';
+import { RemoveCopyButton } from '~/components/auth/RemoveCopyButton';
 import { Banner, Button, Text } from '~/components/ui';
 import { useSession } from '~/hooks/useSession';
 import { t } from '~/locales';
@@ -57,6 +58,13 @@ export default function SignInScreen(): ReactElement {
           </>
         )}
       </CredentialsForm>
+      {signedOut?.reason === 'expired' && (
+        <RemoveCopyButton
+          variant="text"
+          label={t('auth.signIn.remove')}
+          warning={t('auth.signIn.removeWarning', { email: signedOut.lastEmail })}
+        />
+      )}
     </AuthScreen>
   );
 }

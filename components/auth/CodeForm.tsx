@@ -11,8 +11,11 @@ import { useRequest } from '~/hooks/auth/useRequest';
 import { useField } from '~/hooks/forms/useField';
 import { t } from '~/locales';
 
+// The server's limit. A code has 12 characters, and spaces and hyphens are ignored.
+const MAX_CODE_LENGTH = 64;
+
 const codeOnlySchema = z.object({
-  code: z.string().trim().min(1, 'codeRequired'),
+  code: z.string().trim().min(1, 'codeRequired').max(MAX_CODE_LENGTH, 'codeTooLong'),
   password: z.string(),
 });
 const withPasswordSchema = codeOnlySchema.extend({ password: newPasswordSchema });

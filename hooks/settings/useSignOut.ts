@@ -10,14 +10,15 @@ export function useSignOut(
   noLossMessage: string = t('settings.signOut.message')
 ): () => Promise<void> {
   const { signOut } = useSession();
-  const { pendingCount, conflicts, isOnline } = useSyncStatus();
+  const { pendingCount, conflicts, isOnline, isAwaitingFullPull } = useSyncStatus();
   const confirm = useConfirm();
 
   async function confirmSignOut(): Promise<void> {
-    const losesChanges = pendingCount > 0 || conflicts.length > 0;
+    const losesChanges = pendingCount > 0 || conflicts.length > 0 || isAwaitingFullPull;
     const paragraphs = [
       pendingCount > 0 && t('settings.signOut.unsent', { count: pendingCount }),
       conflicts.length > 0 && t('settings.signOut.conflicts', { count: conflicts.length }),
+      isAwaitingFullPull && t('settings.signOut.unchecked'),
       !losesChanges && noLossMessage,
       !isOnline && t('settings.signOut.offline'),
     ];

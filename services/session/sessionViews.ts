@@ -49,6 +49,8 @@ export function createSessionViews(
       ...entrySummary,
       ...(userSession?.syncEngine.activity.getValue() ?? { isSyncing: false, failureCode: null }),
       isOnline: connectivity.isOnline(),
+      isAwaitingFullPull:
+        !!snapshot?.progress.hasCompletedPull && snapshot.progress.cursor === null,
       lastSyncedAt: snapshot?.progress.lastSyncedAt ?? null,
     };
   }

@@ -3,14 +3,11 @@ import { listPendingRecords } from './push';
 import type { SyncActivity } from './syncEngine';
 
 import type { RecordEntries } from '~/services/store/recordEntry';
-import { getRecordId } from '~/services/store/recordVersions';
 import type { RecordChange } from '~/types/records';
 
 export interface EntrySummary {
   /** The records that wait to be sent, tombstones included. */
   pendingRecords: RecordChange[];
-  /** The ids of `pendingRecords`. The Profile's is `profile`. */
-  pendingIds: ReadonlySet<string>;
   pendingCount: number;
   /** Pending and refused records: the edits that a sign-out would discard. */
   unsentCount: number;
@@ -20,6 +17,8 @@ export interface EntrySummary {
 
 export interface SyncStatus extends EntrySummary, SyncActivity {
   isOnline: boolean;
+  /** Until a repeated full pull ends, a synced record may be one that a restored server lacks. */
+  isAwaitingFullPull: boolean;
   /** Milliseconds on the device clock, or null before the first sync. */
   lastSyncedAt: number | null;
 }
@@ -30,7 +29,6 @@ export function summarizeEntries(entries: RecordEntries): EntrySummary {
   const refusedCount = conflicts.filter(({ kind }) => kind === 'refused').length;
   return {
     pendingRecords,
-    pendingIds: new Set(pendingRecords.map(({ record }) => getRecordId(record))),
     pendingCount: pendingRecords.length,
     unsentCount: pendingRecords.length + refusedCount,
     conflicts,

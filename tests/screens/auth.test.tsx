@@ -1,6 +1,7 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 
 import { openTab, press, settle, typeText } from '~/tests/support/actions';
+import { setAppState } from '~/tests/support/appState';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 import { TEST_EMAIL, TEST_PASSWORD } from '~/tests/support/seedSignedInDevice';
@@ -71,6 +72,30 @@ describe('Sign-in', () => {
   });
 });
 
+describe('After an expired sign-in', () => {
+  const renderExpiredSignIn = () =>
+    renderApp({
+      account: accountWithTrip(),
+      prepare: (_services, server) => server.revokeSessions(TEST_EMAIL),
+    });
+
+  test('the entries can be removed without signing in', async () => {
+    const { services } = await renderExpiredSignIn();
+    await press('Remove my entries from this phone');
+    await press('Remove');
+    expect([...services.storage.items.keys()]).toEqual([]);
+  });
+
+  test('sign-out warns while the entries have not been compared with the account', async () => {
+    const { services } = await renderExpiredSignIn();
+    services.link.setFault((route) => (route === 'GET /sync' ? { status: 408 } : null));
+    await signIn();
+    await openTab('Settings');
+    await press('Sign out');
+    expect(screen.getByText(/hasn’t finished checking/)).toBeOnTheScreen();
+  });
+});
+
 describe('Create account', () => {
   async function createAccount(email: string, password: string) {
     await renderApp({ isSignedIn: false, url: '/auth/create-account' });
@@ -110,6 +135,17 @@ describe('Magic link', () => {
     await typeText('Code', 'AAAA-AAAA-AAAA');
     await press('Sign in');
     expect(screen.getByRole('alert')).toHaveTextContent(/code is wrong or has expired/);
+  });
+
+  test('a paste of more than the code is reported under its field', async () => {
+    await renderApp({ isSignedIn: false });
+    await requestCode('E-mail me a sign-in link');
+    await typeText(
+      'Code',
+      'Type this code into the app to sign in. 7K2M-9XQ4-TB6D It works once, for 15 minutes.'
+    );
+    await press('Sign in');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Enter only the code/);
   });
 
   test('a cold start from the link fills in the code', async () => {
@@ -161,6 +197,24 @@ describe('Password reset', () => {
     await press('Send code');
     await saveNewPassword(server.getMailedCode(TEST_EMAIL, 'reset'));
     expect(screen).toHavePathname('/settings');
+  });
+
+  test('a reply that arrives after the user has left closes no other screen', async () => {
+    const { server, services } = await renderApp();
+    await openTab('Settings');
+    await press(/Change password/);
+    await press('Send code');
+    // Without a live socket the device does not learn that the reset revoked its sign-in.
+    await setAppState('background');
+    const releaseReplies = services.link.holdReplies('POST /auth/reset/confirm');
+    await saveNewPassword(server.getMailedCode(TEST_EMAIL, 'reset'));
+    await press('Back');
+    await press('Delete account');
+
+    await act(async () => releaseReplies());
+    await settle();
+
+    expect(screen).toHavePathname('/settings/delete-account');
   });
 
   test('a link for another address cannot switch a signed-in user’s account', async () => {

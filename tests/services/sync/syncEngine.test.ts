@@ -110,7 +110,7 @@ describe('a pending record', () => {
     expect(device.getSyncStatus()).toMatchObject({
       isOnline: false,
       pendingCount: 1,
-      pendingIds: new Set([trip.id]),
+      pendingRecords: [{ record: { id: trip.id } }],
       failureCode: 'offline',
     });
     expect(device.link.routes).toEqual([]);
