@@ -31,15 +31,23 @@ const config: ExpoConfig = {
       backgroundColor: colors.light.accent,
     },
     permissions: ['POST_NOTIFICATIONS', 'SCHEDULE_EXACT_ALARM'],
+    // The template and the libraries' manifests declare these for features that the app lacks.
     blockedPermissions: [
+      'ACCESS_NOTIFICATION_POLICY',
+      'ACCESS_WIFI_STATE',
+      'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+      'FOREGROUND_SERVICE',
       'READ_EXTERNAL_STORAGE',
-      'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'WRITE_EXTERNAL_STORAGE',
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // The text is English, and a drag on the calendar assumes that days run from left to right.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
@@ -53,6 +61,10 @@ const config: ExpoConfig = {
     [
       'expo-build-properties',
       { android: { extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'] } },
+    ],
+    [
+      './config/plugins/withAccentColor.js',
+      { light: colors.light.accent, dark: colors.dark.accent },
     ],
     './config/plugins/withAsyncStorageSize.js',
     './config/plugins/withNotificationIcon.js',
