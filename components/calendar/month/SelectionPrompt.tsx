@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton, Text } from '~/components/ui';
 import { getDayCount, type DayRange } from '~/domain/dates';
 import type { DaySelection } from '~/hooks/calendar/useDaySelection';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 import type { Formatter } from '~/services/locale/formatter';
@@ -26,7 +27,8 @@ function getPrompt({ range, expectedTap }: DaySelection, format: Formatter): str
 
 /** Its height is fixed, so that the grid does not move under the finger during a drag. */
 export function SelectionPrompt({ selection }: { selection: DaySelection }): ReactElement {
-  const format = useFormat();
+  const prompt = getPrompt(selection, useFormat());
+  useAnnouncement(prompt);
   return (
     <View className="h-11 flex-1 flex-row items-center pl-4">
       <View className="absolute inset-x-0 inset-y-1 rounded-full bg-accent-tint" />
@@ -38,7 +40,7 @@ export function SelectionPrompt({ selection }: { selection: DaySelection }): Rea
         numberOfLines={2}
         maxFontSizeMultiplier={1.15}
         className="flex-1 leading-[16px]">
-        {getPrompt(selection, format)}
+        {prompt}
       </Text>
       <IconButton
         icon="close"

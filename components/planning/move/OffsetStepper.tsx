@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, IconButton, Text } from '~/components/ui';
 import type { DayNumber } from '~/domain/dates';
+import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useFormat } from '~/hooks/useFormat';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
@@ -20,6 +21,8 @@ export function OffsetStepper({
 }: OffsetStepperProps): ReactElement {
   const { haptics } = useServices();
   const { formatWeekdayDate } = useFormat();
+  const offsetText = describeOffset(offsetDays);
+  useAnnouncement(offsetText);
 
   /** Skips zero, which would move nothing. */
   function changeBy(step: number): void {
@@ -37,7 +40,7 @@ export function OffsetStepper({
       />
       <View accessible aria-live="polite" className="flex-1">
         <Text variant="title" className="text-center text-[22px] leading-[28px]">
-          {describeOffset(offsetDays)}
+          {offsetText}
         </Text>
         <Text variant="caption" color="muted" className="text-center">
           {t('planning.move.plannedFor', { date: formatWeekdayDate(plannedDay) })}
