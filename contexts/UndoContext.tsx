@@ -8,8 +8,7 @@ import {
   useRef,
 } from 'react';
 
-import { invertChanges } from '~/domain/recordChanges';
-import { areChangesCurrent } from '~/domain/undo';
+import { canUndoChanges, createUndoChanges } from '~/domain/undo';
 import { useOptionalAccount } from '~/hooks/useAccount';
 import { useSaveChanges } from '~/hooks/useSaveChanges';
 import { useSnackbar } from '~/hooks/useSnackbar';
@@ -40,11 +39,12 @@ export function UndoProvider({ children }: PropsWithChildren): ReactElement {
       if (!accountRef.current) {
         throw new Error('saveWithUndo requires an account with a profile.');
       }
-      const inverseChanges = invertChanges(accountRef.current, changes);
+      const before = accountRef.current;
+      const inverseChanges = createUndoChanges(before, changes);
       const action = { label: t('common.undo'), onPress: undoChanges };
 
       async function undoChanges(): Promise<void> {
-        if (!accountRef.current || !areChangesCurrent(accountRef.current, changes)) {
+        if (!accountRef.current || !canUndoChanges(before, accountRef.current, changes)) {
           showSnackbar({ message: t('common.undoOutdated') });
           return;
         }
@@ -57,7 +57,7 @@ export function UndoProvider({ children }: PropsWithChildren): ReactElement {
       }
 
       await saveChanges(changes);
-      showSnackbar({ message, action });
+      showSnackbar(inverseChanges.length > 0 ? { message, action } : { message });
     },
     [saveChanges, showSnackbar]
   );

@@ -159,6 +159,18 @@ test.each([
   }
 );
 
+test('Undo of a deletion is refused once a new entry has taken the days', async () => {
+  const app = await renderTripEditor();
+  await press('Delete trip');
+  await press('Add trip');
+  await press('Save trip');
+
+  await press('Undo');
+
+  expect(screen.getByText(/^Can’t undo/)).toBeOnTheScreen();
+  expect(app.getServerAccount().trips.filter((record) => !record.deleted)).toHaveLength(1);
+});
+
 describe('a change on another device', () => {
   test('an edit is announced and fills the untouched fields', async () => {
     const app = await renderTripEditor();
@@ -178,6 +190,19 @@ describe('a change on another device', () => {
 
     expect(app.getServerAccount()).toMatchObject({
       trips: [{ endDate: '2027-03-12', note: 'From the tablet' }],
+    });
+  });
+
+  test('Save keeps the edit made here after two edits on the other device', async () => {
+    const app = await renderTripEditor();
+    await typeText('Note', 'Fog');
+    await saveOnOtherDevice(app, { ...trip, endDate: '2027-03-15' });
+    await saveOnOtherDevice(app, { ...trip, endDate: '2027-03-16', note: 'From the tablet' });
+
+    await press('Save trip');
+
+    expect(app.getServerAccount()).toMatchObject({
+      trips: [{ endDate: '2027-03-16', note: 'Fog' }],
     });
   });
 

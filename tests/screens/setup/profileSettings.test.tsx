@@ -94,6 +94,17 @@ describe('changing pay rules from a date', () => {
     expect(screen.getByLabelText('Vacation added at each close')).toHaveDisplayValue('2.5');
   });
 
+  it('keeps a typed rate while the date passes over rules with the same rate', async () => {
+    const july = buildPayRuleChange({ effectiveDate: '2027-07-01', accrualRate: '1.2' });
+    await openChangeForm(buildRotaAccount([july]));
+    await typeText(RATE, '1.2');
+    await pickDate('Applies from', '2027-09-01');
+
+    await pickDate('Applies from', '2027-04-01');
+
+    expect(screen.getByLabelText(RATE)).toHaveDisplayValue('1.2');
+  });
+
   it('replaces a change that starts on the same date', async () => {
     const app = await openChangeForm(buildRotaAccount([buildPromotion()]));
     await pickDate('Applies from', '2027-03-01');
@@ -207,6 +218,19 @@ describe('pay rule history', () => {
     await press('Undo');
 
     expect(screen.getByText('1 day off per day on board')).toBeOnTheScreen();
+  });
+
+  it('Undo returns to the change that applied, of two with one date', async () => {
+    const replaced = buildPromotion();
+    const current = { ...buildPromotion(), accrualRate: '2', updatedAt: '2027-03-02T00:00:00Z' };
+    await openScreen('/settings/pay-rules', buildRotaAccount([replaced, current]));
+    await press(/^From 1 Mar.*Current/);
+    await typeText(RATE, '1.5');
+    await press('Save pay rules');
+
+    await press('Undo');
+
+    expect(screen.getByText('2 days off per day on board')).toBeOnTheScreen();
   });
 
   it('says when the open change is deleted on another device', async () => {
