@@ -2,6 +2,7 @@ import dropWhile from 'lodash/dropWhile';
 import keyBy from 'lodash/keyBy';
 import sortBy from 'lodash/sortBy';
 
+import type { Amount } from '~/domain/amounts';
 import { type Band, listBands } from '~/domain/calendar/bands';
 import type { DayRange } from '~/domain/dates';
 import {
@@ -12,6 +13,7 @@ import {
   type Ledger,
   type RangeEntry,
 } from '~/domain/ledger';
+import { MAX_DAY } from '~/domain/limits';
 import { type OpeningPreview, previewOpening } from '~/domain/planning/previewOpening';
 import { applyChanges } from '~/domain/recordChanges';
 import type { RecordChange } from '~/types/records';
@@ -37,6 +39,8 @@ export interface MovePreview {
   range: DayRange;
   before: CycleSnapshot;
   after: CycleSnapshot;
+  /** The change to the days-off balance after the last entry. */
+  effect: Amount;
   entryChanges: EntryChange[];
   negativeClose: DatedBalance | null;
   opening: OpeningPreview;
@@ -55,6 +59,7 @@ export function previewMove(ledger: Ledger, tripId: string, changes: RecordChang
     range,
     before: getSnapshot(ledger, oldCycle, range),
     after: getSnapshot(moved, newCycle, range),
+    effect: getBalance(moved, 'daysOff', MAX_DAY) - getBalance(ledger, 'daysOff', MAX_DAY),
     entryChanges: listEntryChanges(ledger, moved, changes),
     negativeClose: findNegativeClose(moved, 'daysOff'),
     opening: previewOpening(ledger, moved, newCycle),

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useValueUntilSave } from './useValueUntilSave';
 
-import { type DayNumber, getRecordRange } from '~/domain/dates';
+import { type DayNumber, toDayNumber } from '~/domain/dates';
 import {
   type CrewChangeMove,
   moveCrewChange,
@@ -19,6 +19,9 @@ import { t } from '~/locales';
 import type { RecordChange, Trip } from '~/types/records';
 
 type MoveValues = Omit<CrewChangeMove, 'trip'>;
+
+/** Holds the new date, not the offset, so that a move from another device is not applied twice. */
+type MoveChoice = Pick<CrewChangeMove, 'edge' | 'mode'> & { newDay: DayNumber };
 
 type MoveOutcome =
   | { status: 'unchanged' }
@@ -41,38 +44,52 @@ export function useMoveForm(currentTrip: Trip): MoveForm {
   const { createId } = useServices();
   const { formatWeekdayDate } = useFormat();
   const saveWithUndo = useSaveWithUndo();
-  const [defaultValues] = useState<MoveValues>({
-    edge: getRecordRange(currentTrip).startDay >= currentLedger.today ? 'start' : 'end',
-    offsetDays: 1,
-    mode: 'absorb',
-  });
-  const [values, setValues] = useState(defaultValues);
-  const editor = useEditor({ isDirty: !isEqual(values, defaultValues) });
+  const [defaultChoice] = useState(() =>
+    toMoveChoice(currentTrip, {
+      edge: getCrewChangeDay(currentTrip, 'start') >= currentLedger.today ? 'start' : 'end',
+      offsetDays: 1,
+      mode: 'absorb',
+    })
+  );
+  const [choice, setChoice] = useState(defaultChoice);
+  const editor = useEditor({ isDirty: !isEqual(choice, defaultChoice) });
   const ledger = useValueUntilSave(currentLedger, editor);
   const trip = useValueUntilSave(currentTrip, editor);
 
-  const outcome = useMemo((): MoveOutcome => {
-    if (values.offsetDays === 0) return { status: 'unchanged' };
-    const result = moveCrewChange(ledger.account, { trip, ...values }, createId);
-    if (result.status === 'blocked') return result;
-    return { ...result, preview: previewMove(ledger, trip.id, result.changes) };
-  }, [ledger, trip, values, createId]);
+  const { edge, mode, newDay } = choice;
+  const plannedDay = getCrewChangeDay(trip, edge);
+  const move = useMemo(
+    () => ({ trip, edge, mode, offsetDays: newDay - plannedDay }),
+    [trip, edge, mode, newDay, plannedDay]
+  );
 
-  const { startDay, endDay } = getRecordRange(trip);
-  const plannedDay = values.edge === 'start' ? startDay : endDay;
+  const outcome = useMemo((): MoveOutcome => {
+    if (move.offsetDays === 0) return { status: 'unchanged' };
+    const result = moveCrewChange(ledger.account, move, createId);
+    if (result.status === 'blocked') return result;
+    return { ...result, preview: previewMove(ledger, move.trip.id, result.changes) };
+  }, [ledger, move, createId]);
 
   async function saveMove(): Promise<void> {
     if (outcome.status !== 'ready') return;
-    const date = formatWeekdayDate(plannedDay + values.offsetDays);
+    const date = formatWeekdayDate(newDay);
     await editor.commit(() => saveWithUndo(outcome.changes, t('planning.move.saved', { date })));
   }
 
   return {
     editor,
-    move: { trip, ...values },
+    move,
     plannedDay,
     outcome,
-    changeValues: (changedValues) => setValues((previous) => ({ ...previous, ...changedValues })),
+    changeValues: (changedValues) => setChoice(toMoveChoice(trip, { ...move, ...changedValues })),
     saveMove,
   };
+}
+
+function getCrewChangeDay(trip: Trip, edge: CrewChangeMove['edge']): DayNumber {
+  return toDayNumber(edge === 'start' ? trip.startDate : trip.endDate);
+}
+
+function toMoveChoice(trip: Trip, { edge, mode, offsetDays }: MoveValues): MoveChoice {
+  return { edge, mode, newDay: getCrewChangeDay(trip, edge) + offsetDays };
 }

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { choose, pickDate, press, settle, typeText } from '~/tests/support/actions';
-import { buildAccount, buildActivity, buildLeave, buildTrip } from '~/tests/support/builders';
+import {
+  buildAccount,
+  buildActivity,
+  buildCashOut,
+  buildLeave,
+  buildTrip,
+} from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 import { TEST_EMAIL } from '~/tests/support/seedSignedInDevice';
 import { launchSignedInDevice } from '~/tests/support/testDevice';
@@ -238,6 +244,35 @@ describe('Crew change moved', () => {
 
     expect(screen.getByLabelText('Effect: +5.00')).toBeOnTheScreen();
     expect(screen.getByLabelText('Days off on 4 Apr: 5.00')).toBeOnTheScreen();
+  });
+
+  test('leaves a cash-out on a day that the leave moves onto out of the effect', async () => {
+    const cashOuts = [buildCashOut({ date: '2027-04-05', days: '5' })];
+    await renderApp({ account: buildRotaAccount({ cashOuts }), url });
+
+    await choose(/^My whole rota moves/);
+
+    expect(screen.getByLabelText('Effect: +1.50')).toBeOnTheScreen();
+  });
+
+  test('leaves the following leave out of the effect when the trip fills an unlogged day', async () => {
+    const leaves = [{ ...leave, startDate: '2027-03-16' }];
+    await renderApp({ account: buildRotaAccount({ leaves }), url });
+
+    expect(screen.getByLabelText('Effect: +1.50')).toBeOnTheScreen();
+  });
+
+  test('keeps the chosen date when another device moves the same crew change', async () => {
+    const app = await renderApp({ account: buildRotaAccount({ leaves: [] }), url });
+    await pickDate('New day back home', '2027-03-17');
+    app.server.writeRecords(TEST_EMAIL, [
+      { recordType: 'trip', record: { ...trip, endDate: '2027-03-16' } },
+    ]);
+    await settle(2000);
+
+    await press('Save new date');
+
+    expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-17');
   });
 
   test('starts with the outbound crew change of a trip that has not begun', async () => {

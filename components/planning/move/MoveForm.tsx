@@ -90,9 +90,8 @@ function listModeChoices({ edge }: CrewChangeMove): Choice<CrewChangeMove['mode'
   }));
 }
 
-function listResults({ before, after }: MovePreview, format: Formatter): FigureProps[] {
+function listResults({ after, effect }: MovePreview, format: Formatter): FigureProps[] {
   const { day, balance } = after.endBalance;
-  const effect = balance - before.endBalance.balance;
   return [
     {
       label: t('planning.move.effect'),
