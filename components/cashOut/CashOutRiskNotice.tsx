@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Banner, SwitchRow } from '~/components/ui';
+import { isDisplayedNegative } from '~/domain/amounts';
 import type { CashOutEditor } from '~/hooks/editors/useCashOutEditor';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
@@ -15,7 +16,9 @@ export function CashOutRiskNotice({
   if (!risk) {
     return null;
   }
-  const figures = { amount: formatAmount(risk.balance), date: formatDate(risk.day) };
+  // The safe figure is exact, so an amount can exceed it by less than two decimals show.
+  const formatBalance = isDisplayedNegative(risk.balance) ? formatAmount : formatExact;
+  const figures = { amount: formatBalance(risk.balance), date: formatDate(risk.day) };
   if (risk.type === 'dip') {
     const message = t(`editors.cashOut.${risk.amount > 0 ? 'dip' : 'dipWithoutCashOut'}`, {
       ...figures,

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { EntryRecordType } from './schemas';
 
-import type { Amount } from '~/domain/amounts';
+import { type Amount, isDisplayedNegative } from '~/domain/amounts';
 import { type DayRange, getRecordRange, toDayNumber } from '~/domain/dates';
 import {
   type BalanceKind,
@@ -92,7 +92,7 @@ export function findCashOutRisk(
     return { type: 'excess', day, balance: getBalance(preview.ledger, 'daysOff', day) };
   }
   const { day, balance } = safe.lowestBalance;
-  return amount > 0 && amount > balance
+  return amount > 0 && isDisplayedNegative(balance - amount)
     ? { type: 'dip', amount, day, balance: balance - amount }
     : null;
 }

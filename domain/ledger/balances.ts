@@ -2,7 +2,7 @@ import { findFirstIndex } from './ordering';
 import { listCloses, sumVacationCredits } from './schedule/closes';
 import type { BalanceKind, DatedBalance, Ledger, LedgerRow } from './types';
 
-import type { Amount } from '~/domain/amounts';
+import { isDisplayedNegative, type Amount } from '~/domain/amounts';
 import type { DayNumber, DayRange } from '~/domain/dates';
 
 /** Returns the balance at the end of `day`. Before the opening day it is the opening balance. */
@@ -29,13 +29,17 @@ export function listCloseBalances(
   }));
 }
 
-/** Returns the first close on or after `startDay` at which the balance is below zero. */
+/**
+ * Returns the first close on or after `startDay` at which the displayed balance is below zero.
+ * Twelve credits of 2.083333 less 25 days leave −0.000004, which a payslip shows as zero.
+ */
 export function findNegativeClose(
   ledger: Ledger,
   balance: BalanceKind,
   startDay: DayNumber = ledger.today
 ): DatedBalance | null {
-  return listCloseBalances(ledger, balance, startDay).find((close) => close.balance < 0) ?? null;
+  const closes = listCloseBalances(ledger, balance, startDay);
+  return closes.find((close) => isDisplayedNegative(close.balance)) ?? null;
 }
 
 /** Returns the lowest end-of-day balance in `range`, on the first day that it occurs. */

@@ -3,7 +3,7 @@ import { buildLedger } from './buildLedger';
 import type { RangeEntry } from './days/entries';
 import type { DatedBalance, Ledger } from './types';
 
-import { HALF_DAY, type Amount } from '~/domain/amounts';
+import { HALF_DAY, isDisplayedNegative, type Amount } from '~/domain/amounts';
 import type { DayNumber } from '~/domain/dates';
 
 export interface SafeCashOut {
@@ -37,13 +37,14 @@ export function getSafeCashOut(
 
   const endDay = Math.max(startDay, ledger.horizonDay);
   const lowestBalance = getLowestBalance(ledger, 'daysOff', { startDay, endDay });
-  const hasDip = lowestBalance.balance < Math.min(amount, limit.balance);
+  const dip = { day: lowestBalance.day, balance: lowestBalance.balance - amount };
+  const hasDip = lowestBalance.balance < limit.balance && isDisplayedNegative(dip.balance);
 
   return {
     amount,
     limitingCloseDay: limit === start ? null : limit.day,
     isPlanEndingOnTrip: findTripWithoutLeave(ledger) !== null,
-    dip: hasDip ? { day: lowestBalance.day, balance: lowestBalance.balance - amount } : null,
+    dip: hasDip ? dip : null,
     lowestBalance,
   };
 }

@@ -8,10 +8,10 @@ import { HALF_DAY, toDecimalString, type Amount } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import {
   buildLedger,
-  findNegativeClose,
   getBalance,
   getLowestBalance,
   getSafeCashOut,
+  listCloseBalances,
   listPeriods,
   summarizePeriod,
   type Ledger,
@@ -66,7 +66,8 @@ describe('when today is a counted date', () => {
     const cashOut = buildCashOut({ date: toIsoDate(today), days: toDecimalString(amount) });
     const ledger = buildLedger({ ...account, cashOuts: [...account.cashOuts, cashOut] }, today);
     return (
-      getBalance(ledger, 'daysOff', today) < 0 || findNegativeClose(ledger, 'daysOff') !== null
+      getBalance(ledger, 'daysOff', today) < 0 ||
+      listCloseBalances(ledger, 'daysOff', today).some((close) => close.balance < 0)
     );
   }
 

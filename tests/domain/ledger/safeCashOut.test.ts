@@ -3,7 +3,13 @@ import { buildTestLedger } from './support';
 import { toAmount } from '~/domain/amounts';
 import { toDayNumber } from '~/domain/dates';
 import { getSafeCashOut } from '~/domain/ledger';
-import { buildActivity, buildCashOut, buildLeave, buildTrip } from '~/tests/support/builders';
+import {
+  buildActivity,
+  buildAdjustment,
+  buildCashOut,
+  buildLeave,
+  buildTrip,
+} from '~/tests/support/builders';
 
 const TODAY = '2027-03-01';
 const profile = { openingDaysOff: '10' };
@@ -77,6 +83,16 @@ describe('the caveats', () => {
       day: toDayNumber('2027-03-07'),
       balance: toAmount('-6'),
     });
+  });
+
+  test('a dip that rounds to zero is not reported', () => {
+    const ledger = buildTestLedger(TODAY, {
+      profile: { openingDaysOff: '0.499996' },
+      leaves: [buildLeave({ startDate: '2027-03-02', endDate: '2027-03-02' })],
+      adjustments: [buildAdjustment({ date: '2027-03-02', amount: '0.5' })],
+      trips: [buildTrip({ startDate: '2027-03-08', endDate: '2027-03-25' })],
+    });
+    expect(getSafeCashOut(ledger).dip).toBeNull();
   });
 
   test('a balance that is lowest at a close has no dip', () => {

@@ -23,6 +23,18 @@ describe('getAttention', () => {
     ]);
   });
 
+  test('skips a close that rounds to zero and reports the next one below zero', () => {
+    const profile = { openingVacation: '4.999996' };
+    const leaves = [
+      buildLeave({ kind: 'vacation' }),
+      buildLeave({ kind: 'vacation', startDate: '2027-04-01', endDate: '2027-04-02' }),
+    ];
+
+    expect(getAttentionOn('2027-03-10', { profile, leaves }).negativeCloses).toMatchObject([
+      { kind: 'vacation', day: toDayNumber('2027-04-25') },
+    ]);
+  });
+
   test('omits a differing check of the last close', () => {
     const payslipChecks = [buildPayslipCheck({ daysOff: '5' })];
 

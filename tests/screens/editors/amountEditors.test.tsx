@@ -69,6 +69,14 @@ describe('the cash-out editor', () => {
     expect(screen.getByRole('button', { name: 'Save cash-out' })).toBeEnabled();
   });
 
+  test('shows a shortfall unrounded when it would round to zero', async () => {
+    await renderCashOut({ profile: { openingDaysOff: '6.999993' }, leaves: [] });
+
+    await typeText('Days to cash out', '7');
+
+    expect(screen.getByText('Days off would be −0.000007 on 10 Mar.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['amount', () => typeText('Days to cash out', '7')],
     ['date', () => pickDate('Date', '2027-03-11')],
