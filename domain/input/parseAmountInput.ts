@@ -8,7 +8,11 @@ export type AmountInputResult =
 
 /** Parses a typed number: a decimal point or comma, surrounding spaces, and `-` or `−`. */
 export function parseAmountInput(text: string): AmountInputResult {
-  const decimalString = text.trim().replace(/^−/, '-').replace(/,/g, '.');
+  // A phone set to an Arabic region shows stored amounts with U+066B as the decimal separator.
+  const decimalString = text
+    .trim()
+    .replace(/^−/, '-')
+    .replace(/[,\u066b]/g, '.');
   const errorCode = findSyntaxError(decimalString);
   if (errorCode) {
     return { isValid: false, errorCode };
