@@ -1,7 +1,7 @@
 import { ENTRY_STYLES, type EntryStyle } from '~/constants/entryStyles';
 import { getDayKind } from '~/domain/calendar/bands';
 import { getDayCount, type DayNumber } from '~/domain/dates';
-import type { DaySegment } from '~/domain/ledger';
+import { isOutboundDay, type DaySegment } from '~/domain/ledger';
 import type { RotaStatus } from '~/domain/rotaStatus';
 import { t } from '~/locales';
 import type { Formatter } from '~/services/locale/formatter';
@@ -28,7 +28,7 @@ export function describeRota(
     : t('home.rota.noTrip');
   return {
     ...ENTRY_STYLES[segment ? getDayKind(segment) : 'unlogged'],
-    label: segment ? getSegmentLabel(segment) : t('home.rota.unlogged'),
+    label: segment ? getDayLabel(segment, today) : t('home.rota.unlogged'),
     progress:
       phase &&
       t(isAway ? 'home.rota.progress' : 'home.rota.progressAshore', {
@@ -51,11 +51,9 @@ function getHeadline({ phase, trip }: RotaStatus, today: DayNumber): string {
     : t('home.rota.unloggedHeadline');
 }
 
-function getSegmentLabel(segment: DaySegment): string {
+function getDayLabel(segment: DaySegment, day: DayNumber): string {
   if (segment.dayType !== 'travel') {
     return t(`common.entryKinds.${getDayKind(segment)}`);
   }
-  return segment.endDay === segment.entry.endDay
-    ? t('home.rota.travelHome')
-    : t('home.rota.travelOut');
+  return t(isOutboundDay(segment.entry, day) ? 'home.rota.travelOut' : 'home.rota.travelHome');
 }

@@ -51,6 +51,13 @@ describe('the rota', () => {
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });
 
+  test('a trip of travel days only starts with travelling out', async () => {
+    const trips = [buildTrip({ startDate: '2027-03-10', endDate: '2027-03-11', ...travelDays })];
+    await renderApp({ account: buildAccount({ trips }), now: '2027-03-10T12:00:00Z' });
+
+    expect(screen.getByText('Travelling out')).toBeOnTheScreen();
+  });
+
   test('an unlogged day leads to the calendar', async () => {
     await renderHomeOn('2027-05-10');
 

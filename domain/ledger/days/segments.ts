@@ -49,7 +49,7 @@ export function classifyDays(entries: readonly RangeEntry[]): DaySegment[] {
 }
 
 /** Returns an entry's own days by type, ignoring other entries: up to three parts for a trip. */
-export function splitByDayType(entry: RangeEntry): DaySegment[] {
+function splitByDayType(entry: RangeEntry): DaySegment[] {
   const { startDay, endDay } = entry;
   if (entry.recordType === 'activity') {
     return [{ startDay, endDay, dayType: 'activity', entry }];
@@ -66,6 +66,11 @@ export function splitByDayType(entry: RangeEntry): DaySegment[] {
     { startDay: lastDayOnBoard + 1, endDay, dayType: 'travel', entry },
   ];
   return parts.filter((part) => part.startDay <= part.endDay);
+}
+
+/** Returns whether `day` is among a trip's outbound travel days. */
+export function isOutboundDay(entry: RangeEntry, day: DayNumber): boolean {
+  return entry.recordType === 'trip' && day < entry.startDay + entry.record.travelOutDays;
 }
 
 /** Returns the segment that contains `day`, or null when the day is unlogged. */
