@@ -5,6 +5,7 @@ import type { BalanceKind, Ledger, RangeEntry } from '~/domain/ledger';
 import { getCountedPeriod } from '~/domain/payslip/causeCandidates';
 import {
   type BalanceComparison,
+  comparePayslip,
   findPayslipCheck,
   listDifferences,
   listPayslipChecks,
@@ -49,18 +50,21 @@ export function getCheckStatus(ledger: Ledger, closeDay: DayNumber): CheckStatus
 }
 
 /**
- * Returns the oldest differing check that is still unresolved. A later matching check resolves a
- * difference (payroll caught up), unless the differing period itself was edited after its check.
+ * Returns the oldest differing check that is still unresolved. A later match of the same balance
+ * resolves a difference (payroll caught up), unless the period itself was edited after its check.
  */
 export function findUnresolvedCheck(ledger: Ledger): DifferingStatus | null {
-  const statuses = listPayslipChecks(ledger).map((check) =>
-    getCheckStatus(ledger, toDayNumber(check.closeDate))
-  );
-  const lastMatchIndex = statuses.map((status) => status.state).lastIndexOf('matches');
-  const unresolved = statuses.find(
-    (status, index): status is DifferingStatus =>
-      status.state === 'differs' && (index > lastMatchIndex || isPeriodEdited(ledger, status))
-  );
+  const checks = listPayslipChecks(ledger);
+  const matches = checks
+    .flatMap((check) => comparePayslip(ledger, check))
+    .filter(({ difference }) => difference === 0);
+  const hasLaterMatch = ({ balance, closeDay }: BalanceComparison): boolean =>
+    matches.some((match) => match.balance === balance && match.closeDay > closeDay);
+
+  const unresolved = checks
+    .map((check) => getCheckStatus(ledger, toDayNumber(check.closeDate)))
+    .filter((status) => status.state === 'differs')
+    .find((status) => !status.differences.every(hasLaterMatch) || isPeriodEdited(ledger, status));
   return unresolved ?? null;
 }
 

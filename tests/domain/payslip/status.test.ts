@@ -61,6 +61,17 @@ describe('findUnresolvedCheck', () => {
     expect(findUnresolvedCheck(buildCheckedLedger({ trips, payslipChecks }))).toBeNull();
   });
 
+  test('keeps a days-off difference when the later check has only vacation', () => {
+    const vacationCheck = buildPayslipCheck({
+      closeDate: '2027-04-25',
+      daysOff: null,
+      vacation: '0',
+    });
+    const ledger = buildCheckedLedger({ trips: [], payslipChecks: [marchCheck, vacationCheck] });
+
+    expect(findUnresolvedCheck(ledger)?.closeDay).toBe(MARCH_CLOSE);
+  });
+
   test('flags an edited period although a later payslip matches', () => {
     const trips = [buildTrip({ endDate: '2027-03-12', updatedAt: AFTER_CHECK })];
 
