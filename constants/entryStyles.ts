@@ -9,6 +9,7 @@ export interface EntryStyle {
 
 /** The icon and colour of each kind of day, entry and calendar mark. */
 export const ENTRY_STYLES = {
+  trip: { icon: 'ferry', tone: 'onboard' },
   onBoard: { icon: 'ferry', tone: 'onboard' },
   travel: { icon: 'airplane', tone: 'travel' },
   home: { icon: 'home-variant', tone: 'home' },

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 
 import { type DayNumber, type DayRange, getDayCount } from '~/domain/dates';
 import {
+  BALANCE_KINDS,
   type BalanceKind,
   type DatedBalance,
   findNegativeClose,
@@ -12,7 +13,7 @@ import {
   type Overlap,
   type RangeEntry,
 } from '~/domain/ledger';
-import { BALANCE_KINDS, findLastClosedDay } from '~/domain/payslip/comparison';
+import { findLastClosedDay } from '~/domain/payslip/comparison';
 import { findUnresolvedCheck } from '~/domain/payslip/status';
 
 /** Whatever makes the balances unreliable. A field is null or empty when it does not apply. */

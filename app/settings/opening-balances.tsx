@@ -32,7 +32,7 @@ export default function OpeningBalancesScreen(): ReactElement {
 
   const typedFields = schema.safeParse(useWatch({ control: form.control })).data;
   const results = useBalancePreview(typedFields ? [createProfileEdit(profile, typedFields)] : null);
-  const save = form.handleSubmit((fields) =>
+  const saveBalances = form.handleSubmit((fields) =>
     editor.commit(() =>
       saveWithUndo([createProfileEdit(profile, fields)], t('setup.opening.saved'))
     )
@@ -46,7 +46,7 @@ export default function OpeningBalancesScreen(): ReactElement {
         results={results}
         saveLabel={t('common.save')}
         footerError={describeBlocker(form.formState.errors)}
-        onSave={save}>
+        onSave={saveBalances}>
         <OpeningFields context={context} />
       </FormScreen>
     </FormProvider>

@@ -22,7 +22,7 @@ export default function RegionScreen(): ReactElement {
     resolver: zodResolver(regionSchema),
   });
   const editor = useEditor({ isDirty: form.formState.isDirty });
-  const save = form.handleSubmit((fields) =>
+  const saveRegion = form.handleSubmit((fields) =>
     editor.commit(() => saveChanges([createProfileEdit(profile, fields)]))
   );
 
@@ -33,7 +33,7 @@ export default function RegionScreen(): ReactElement {
         editor={editor}
         saveLabel={t('common.save')}
         footerError={describeBlocker(form.formState.errors)}
-        onSave={save}>
+        onSave={saveRegion}>
         <RegionFields />
       </FormScreen>
     </FormProvider>

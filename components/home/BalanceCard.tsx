@@ -8,12 +8,13 @@ import { isDisplayedNegative } from '~/domain/amounts';
 import type { BalanceFigures } from '~/hooks/home/useHomeFigures';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 export function BalanceCard({ balance, current, atNextClose }: BalanceFigures): ReactElement {
   const router = useRouter();
   const { formatAmount } = useFormat();
   const { icon, tone } = BALANCE_STYLES[balance];
-  const name = t(`common.${balance}`);
+  const name = getBalanceLabel(balance);
   const projection = t('home.balance.atClose', { amount: formatAmount(atNextClose) });
 
   return (

@@ -10,6 +10,7 @@ import { isDisplayedNegative } from '~/domain/amounts';
 import type { LedgerRow } from '~/domain/ledger';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 import { getRowReason, getRowWorkings } from '~/locales/ledgerText';
 
 interface ChangeRowProps {
@@ -26,7 +27,7 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
     reason: getRowReason(row),
     workings: getRowWorkings(row, format),
     change: isOpening ? format.formatAmount(row.amount) : format.formatChange(row.amount),
-    balanceName: t(`common.${row.balance}`),
+    balanceName: getBalanceLabel(row.balance),
     runningBalance: format.formatAmount(row.runningBalance),
   };
   const label = t('ledger.rowLabel', text);

@@ -9,6 +9,7 @@ import { isDisplayedNegative } from '~/domain/amounts';
 import type { BalanceSummary } from '~/hooks/ledger/usePeriodSummaries';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
+import { getBalanceLabel } from '~/locales/entryText';
 
 type AmountField = Exclude<keyof BalanceSummary, 'balance' | 'includesOpening'>;
 
@@ -65,7 +66,7 @@ function SummaryLine({ summaries, field, label }: SummaryLineProps): ReactElemen
   const hasColumns = summaries.length > 1;
   const formatValue = isTotal || field === 'broughtForward' ? formatAmount : formatChange;
   const spokenValues = summaries.map(({ balance, [field]: amount }) =>
-    hasColumns ? `${t(`common.${balance}`)} ${formatValue(amount)}` : formatValue(amount)
+    hasColumns ? `${getBalanceLabel(balance)} ${formatValue(amount)}` : formatValue(amount)
   );
   const totalClasses = hasColumns ? 'font-bold text-[18px] leading-[26px] tracking-normal' : '';
 
@@ -120,7 +121,7 @@ function ColumnHeadings({ summaries }: { summaries: BalanceSummary[] }): ReactEl
             color="muted"
             maxFontSizeMultiplier={LIMITED_FONT_SCALE}
             className="font-semibold">
-            {t(`common.${balance}`)}
+            {getBalanceLabel(balance)}
           </Text>
         </View>
       ))}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Figure, Text } from '~/components/ui';
 import type { DayNumber } from '~/domain/dates';
-import { BALANCE_KINDS } from '~/domain/payslip/comparison';
+import { BALANCE_KINDS } from '~/domain/ledger';
 import { usePayslipPeriod } from '~/hooks/payslip/usePayslipPeriod';
 import { useFormat } from '~/hooks/useFormat';
 import { getBalanceLabel } from '~/locales/entryText';

@@ -4,6 +4,7 @@ import uniqBy from 'lodash/uniqBy';
 import { z } from 'zod';
 
 import { toDayNumber, type DayNumber } from '~/domain/dates';
+import { ACTIVITY_EFFECTS, ACTIVITY_KINDS, LEAVE_KINDS } from '~/domain/editing/schemas';
 import {
   accrualRateSchema,
   adjustmentAmountSchema,
@@ -14,7 +15,7 @@ import {
   signedAmountSchema,
   vacationPerPeriodSchema,
 } from '~/domain/input';
-import type { PayRuleFields } from '~/domain/ledger';
+import { BALANCE_KINDS, type PayRuleFields } from '~/domain/ledger';
 import {
   MAX_CLOSE_DAY_OF_MONTH,
   MAX_PERIOD_DAYS,
@@ -75,16 +76,14 @@ const accountFileSchema = z.object({
         .superRefine(checkTravelDays)
     ),
     leaves: createListSchema(
-      recordSchema
-        .extend({ ...rangeShape, kind: z.enum(['home', 'vacation']) })
-        .superRefine(checkDateRange)
+      recordSchema.extend({ ...rangeShape, kind: z.enum(LEAVE_KINDS) }).superRefine(checkDateRange)
     ),
     activities: createListSchema(
       recordSchema
         .extend({
           ...rangeShape,
-          kind: z.enum(['training', 'sick', 'standby', 'unpaid']),
-          effect: z.enum(['earns', 'neutral', 'uses']),
+          kind: z.enum(ACTIVITY_KINDS),
+          effect: z.enum(ACTIVITY_EFFECTS),
         })
         .superRefine(checkDateRange)
     ),
@@ -94,7 +93,7 @@ const accountFileSchema = z.object({
     adjustments: createListSchema(
       recordSchema.extend({
         date: dateSchema,
-        balance: z.enum(['daysOff', 'vacation']),
+        balance: z.enum(BALANCE_KINDS),
         amount: adjustmentAmountSchema,
         reason: z.string(),
       })

@@ -5,10 +5,10 @@ import type { EntryRecordType } from './schemas';
 import { type Amount, isDisplayedNegative } from '~/domain/amounts';
 import { type DayRange, getRecordRange, toDayNumber } from '~/domain/dates';
 import {
-  type BalanceKind,
   buildLedger,
   type DatedBalance,
   findNegativeClose,
+  getAffectedBalance,
   getBalance,
   type Ledger,
   type SafeCashOut,
@@ -95,13 +95,6 @@ export function findCashOutRisk(
   return amount > 0 && isDisplayedNegative(balance - amount)
     ? { type: 'dip', amount, day, balance: balance - amount }
     : null;
-}
-
-function getAffectedBalance({ recordType, record }: EntryDraft): BalanceKind {
-  if (recordType === 'adjustment') {
-    return record.balance;
-  }
-  return recordType === 'leave' && record.kind === 'vacation' ? 'vacation' : 'daysOff';
 }
 
 function getDraftRange({ record }: EntryDraft): DayRange {

@@ -10,6 +10,7 @@ import {
   noteSchema,
   reasonSchema,
 } from '~/domain/input';
+import { BALANCE_KINDS } from '~/domain/ledger';
 import { MAX_TRAVEL_DAYS } from '~/domain/limits';
 import type { RecordDraft } from '~/types/records';
 
@@ -22,7 +23,6 @@ export type EntryFields<Type extends EntryRecordType> = Omit<RecordDraft<Type>, 
 export const LEAVE_KINDS = ['home', 'vacation'] as const;
 export const ACTIVITY_KINDS = ['training', 'sick', 'standby', 'unpaid'] as const;
 export const ACTIVITY_EFFECTS = ['earns', 'neutral', 'uses'] as const;
-export const BALANCE_KINDS = ['daysOff', 'vacation'] as const;
 
 const rangeShape = { startDate: dateSchema, endDate: dateSchema, note: noteSchema };
 const travelDaysSchema = z.int().min(0).max(MAX_TRAVEL_DAYS);

@@ -1,3 +1,4 @@
+export * from './balanceKinds';
 export * from './balances';
 export * from './buildLedger';
 export * from './countedDays';

@@ -14,7 +14,7 @@ import {
   comparePayslip,
   listPayslipChecks,
 } from '~/domain/payslip/comparison';
-import { countSharedDays } from '~/domain/planning/ranges';
+import { countSharedDays } from '~/domain/ranges';
 
 /** One way in which payroll may have counted the period differently. */
 export type Cause = {

@@ -1,11 +1,16 @@
+import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 
 import { type Amount, DISPLAY_DECIMAL_COUNT, roundAmount, toAmount } from '~/domain/amounts';
 import { type DayNumber, toDayNumber, toIsoDate } from '~/domain/dates';
-import { type BalanceKind, getBalance, getPreviousClose, type Ledger } from '~/domain/ledger';
+import {
+  BALANCE_KINDS,
+  type BalanceKind,
+  getBalance,
+  getPreviousClose,
+  type Ledger,
+} from '~/domain/ledger';
 import type { PayslipCheck } from '~/types/records';
-
-export const BALANCE_KINDS: readonly BalanceKind[] = ['daysOff', 'vacation'];
 
 export type PayslipFigures = Pick<PayslipCheck, 'closeDate' | 'daysOff' | 'vacation'>;
 
@@ -45,9 +50,7 @@ export function getAdjustmentAmount(comparison: BalanceComparison): Amount {
 
 /** Two devices can each save a check for one close. The later one applies. */
 export function findPayslipCheck(ledger: Ledger, closeDay: DayNumber): PayslipCheck | null {
-  return (
-    maxBy(listChecksForClose(ledger, closeDay), (check) => Date.parse(check.updatedAt)) ?? null
-  );
+  return findLatestCheck(listChecksForClose(ledger, closeDay));
 }
 
 export function listChecksForClose(ledger: Ledger, closeDay: DayNumber): PayslipCheck[] {
@@ -57,19 +60,22 @@ export function listChecksForClose(ledger: Ledger, closeDay: DayNumber): Payslip
 
 /** Returns the check that applies to each checked close after the opening day, oldest first. */
 export function listPayslipChecks(ledger: Ledger): PayslipCheck[] {
-  const closeDays = new Set(
-    ledger.account.payslipChecks.map((check) => toDayNumber(check.closeDate))
-  );
-  return [...closeDays]
-    .filter((closeDay) => closeDay > ledger.openingDay)
-    .sort((first, second) => first - second)
-    .flatMap((closeDay) => findPayslipCheck(ledger, closeDay) ?? []);
+  const checksByDate = groupBy(ledger.account.payslipChecks, 'closeDate');
+  const openingDate = toIsoDate(ledger.openingDay);
+  return Object.keys(checksByDate)
+    .filter((closeDate) => closeDate > openingDate)
+    .sort()
+    .flatMap((closeDate) => findLatestCheck(checksByDate[closeDate]!) ?? []);
 }
 
 /** Returns the last close before today, or null when the ledger opens on or after it. */
 export function findLastClosedDay(ledger: Ledger): DayNumber | null {
   const closeDay = getPreviousClose(ledger.schedule, ledger.today);
   return closeDay > ledger.openingDay ? closeDay : null;
+}
+
+function findLatestCheck(checks: PayslipCheck[]): PayslipCheck | null {
+  return maxBy(checks, (check) => Date.parse(check.updatedAt)) ?? null;
 }
 
 function getDifference(payslipAmount: Amount, ledgerAmount: Amount): Amount {

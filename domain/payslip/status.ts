@@ -1,7 +1,12 @@
 import maxBy from 'lodash/maxBy';
 
 import { type DayNumber, toDayNumber } from '~/domain/dates';
-import type { BalanceKind, Ledger, RangeEntry } from '~/domain/ledger';
+import {
+  type BalanceKind,
+  getAffectedBalance,
+  type Ledger,
+  type RangeEntry,
+} from '~/domain/ledger';
 import { getCountedPeriod } from '~/domain/payslip/causeCandidates';
 import {
   type BalanceComparison,
@@ -85,7 +90,7 @@ function listBalanceRecords({ account, entries }: Ledger, balance: BalanceKind):
 
   return [
     ...entries
-      .filter((entry) => getEntryBalance(entry) === balance)
+      .filter((entry) => getAffectedBalance(entry) === balance)
       .map(({ recordType, record }) => toEdit(recordType, record, record.startDate)),
     ...(balance === 'daysOff' ? account.cashOuts : []).map((cashOut) =>
       toEdit('cashOut', cashOut, cashOut.date)
@@ -97,8 +102,4 @@ function listBalanceRecords({ account, entries }: Ledger, balance: BalanceKind):
       toEdit('payRuleChange', change, change.effectiveDate)
     ),
   ];
-}
-
-function getEntryBalance(entry: RangeEntry): BalanceKind {
-  return entry.recordType === 'leave' && entry.record.kind === 'vacation' ? 'vacation' : 'daysOff';
 }

@@ -8,7 +8,7 @@ import {
   setEntryRange,
 } from '~/domain/planning/dayEntries';
 import { listChangedEntries } from '~/domain/planning/planResult';
-import { mergeRanges, subtractRanges } from '~/domain/planning/ranges';
+import { mergeRanges, subtractRanges } from '~/domain/ranges';
 import type { Account, RecordChange } from '~/types/records';
 
 /** Returns the changes that log every free day of `gaps` as home leave. */

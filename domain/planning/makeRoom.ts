@@ -2,7 +2,7 @@ import type { DayRange } from '~/domain/dates';
 import { findClashes, listRangeEntries } from '~/domain/ledger';
 import { type DayEntry, getEntryRange, toDayEntry } from '~/domain/planning/dayEntries';
 import { diffEntries, type PlanResult } from '~/domain/planning/planResult';
-import { subtractRanges } from '~/domain/planning/ranges';
+import { subtractRanges } from '~/domain/ranges';
 import { trimEntry } from '~/domain/planning/trimEntry';
 import type { Account } from '~/types/records';
 

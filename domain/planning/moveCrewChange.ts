@@ -13,7 +13,7 @@ import {
 } from '~/domain/planning/dayEntries';
 import { addHomeLeave } from '~/domain/planning/homeLeave';
 import { diffEntries, type NoteProblem, type PlanResult } from '~/domain/planning/planResult';
-import { mergeRanges, shiftRange } from '~/domain/planning/ranges';
+import { mergeRanges, shiftRange } from '~/domain/ranges';
 import { trimEntry } from '~/domain/planning/trimEntry';
 import type { Account, Trip } from '~/types/records';
 
@@ -73,7 +73,7 @@ export function moveCrewChange(
   return diffEntries(entries, addHomeLeave(trimmedEntries, vacatedRanges, createId));
 }
 
-export function getMovedTripRange({ trip, edge, offsetDays, mode }: CrewChangeMove): DayRange {
+function getMovedTripRange({ trip, edge, offsetDays, mode }: CrewChangeMove): DayRange {
   const range = getRecordRange(trip);
   if (edge === 'end') return { ...range, endDay: range.endDay + offsetDays };
   if (mode === 'shift') return shiftRange(range, offsetDays);

@@ -1,6 +1,6 @@
 import type { DayRange } from '~/domain/dates';
 import { type DayEntry, getEntryRange, isTrip, setEntryRange } from '~/domain/planning/dayEntries';
-import { countSharedDays, subtractRanges } from '~/domain/planning/ranges';
+import { countSharedDays, subtractRanges } from '~/domain/ranges';
 
 /**
  * Removes `excludedRanges` from `entry` and returns the remaining parts, possibly none.

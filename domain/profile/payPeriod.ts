@@ -1,10 +1,9 @@
 import type { PayPeriodFields } from './payRuleInput';
 
 import type { Amount } from '~/domain/amounts';
+import { MONTHS_PER_YEAR } from '~/domain/calendar/months';
 import type { DayNumber } from '~/domain/dates';
 import { buildPaySchedule, getNextClose, type PaySchedule } from '~/domain/ledger';
-
-const MONTHS_PER_YEAR = 12;
 
 /** 52 weeks, as payroll counts a year: 13 periods of 28 days, or 26 of 14. */
 const DAYS_PER_PAY_YEAR = 364;

@@ -2,7 +2,13 @@ import { useMemo } from 'react';
 
 import type { Amount } from '~/domain/amounts';
 import type { DayNumber } from '~/domain/dates';
-import { getBalance, getSafeCashOut, type BalanceKind, type SafeCashOut } from '~/domain/ledger';
+import {
+  BALANCE_KINDS,
+  getBalance,
+  getSafeCashOut,
+  type BalanceKind,
+  type SafeCashOut,
+} from '~/domain/ledger';
 import { getRotaStatus, type RotaStatus } from '~/domain/rotaStatus';
 import { useLedger } from '~/hooks/useLedger';
 
@@ -25,7 +31,7 @@ export function useHomeFigures(): HomeFigures {
   return useMemo(
     () => ({
       rotaStatus: ledger.entries.length > 0 ? getRotaStatus(ledger) : null,
-      balances: (['daysOff', 'vacation'] as const).map((balance) => ({
+      balances: BALANCE_KINDS.map((balance) => ({
         balance,
         current: getBalance(ledger, balance, ledger.today),
         atNextClose: getBalance(ledger, balance, ledger.nextCloseDay),

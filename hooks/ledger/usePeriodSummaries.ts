@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import {
+  BALANCE_KINDS,
   summarizePeriod,
   type BalanceKind,
   type LedgerFilter,
@@ -16,7 +17,7 @@ export function usePeriodSummaries({ balance, period }: LedgerFilter): BalanceSu
   return useMemo(() => {
     const { openingDay, today } = ledger;
     const range = period ?? { startDay: openingDay, endDay: Math.max(openingDay, today) };
-    const balances: BalanceKind[] = balance === 'both' ? ['daysOff', 'vacation'] : [balance];
+    const balances = balance === 'both' ? BALANCE_KINDS : [balance];
     return balances.map((kind) => ({ balance: kind, ...summarizePeriod(ledger, kind, range) }));
   }, [ledger, balance, period]);
 }

@@ -1,13 +1,11 @@
 import type { FigureProps } from '~/components/ui';
 import { isDisplayedNegative } from '~/domain/amounts';
-import { type BalanceKind, buildLedger, getBalance } from '~/domain/ledger';
+import { BALANCE_KINDS, buildLedger, getBalance } from '~/domain/ledger';
 import { applyChanges } from '~/domain/recordChanges';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
 import { t } from '~/locales';
 import type { RecordChange } from '~/types/records';
-
-const BALANCE_KINDS: readonly BalanceKind[] = ['daysOff', 'vacation'];
 
 /** Returns today's balances after `changes`, which is null while the form is invalid. */
 export function useBalancePreview(changes: RecordChange[] | null): FigureProps[] {

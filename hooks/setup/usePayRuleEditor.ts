@@ -23,7 +23,7 @@ export interface PayRuleEditor {
   form: UseFormReturn<PayRuleValues, unknown, PayRuleFields>;
   editor: Editor;
   results: FigureProps[];
-  save(): void;
+  savePayRules(): void;
 }
 
 export function usePayRuleEditor({
@@ -46,10 +46,10 @@ export function usePayRuleEditor({
     typedFields ? writePayRules(account, target, typedFields) : null
   );
 
-  const save = form.handleSubmit((fields) =>
+  const savePayRules = form.handleSubmit((fields) =>
     editor.commit(() =>
       saveWithUndo(writePayRules(account, target, fields), t('setup.payRules.saved'))
     )
   );
-  return { form, editor, results, save };
+  return { form, editor, results, savePayRules };
 }

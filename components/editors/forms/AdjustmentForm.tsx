@@ -5,7 +5,7 @@ import { NoteField } from '~/components/editors/NoteField';
 import { OpeningNotice } from '~/components/editors/OpeningNotice';
 import { DateField, NumberField } from '~/components/forms';
 import { SegmentedControl } from '~/components/ui';
-import { BALANCE_KINDS } from '~/domain/editing/schemas';
+import { BALANCE_KINDS } from '~/domain/ledger';
 import { useAdjustmentEditor } from '~/hooks/editors/useAdjustmentEditor';
 import type { EntrySource } from '~/hooks/editors/useEntryEditor';
 import { useField } from '~/hooks/forms/useField';

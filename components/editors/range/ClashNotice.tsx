@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Banner, Button, ListRow } from '~/components/ui';
 import { ENTRY_STYLES } from '~/constants/entryStyles';
+import { getEntryKind } from '~/domain/planning/dayEntries';
 import type { RoomEffect } from '~/domain/planning/makeRoom';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
@@ -41,7 +42,7 @@ function RoomEffectRow({ effect }: { effect: RoomEffect }): ReactElement {
   const outcome = action === 'remove' && entry.record.note !== '' ? 'removeWithNote' : action;
   return (
     <ListRow
-      {...ENTRY_STYLES[entry.recordType === 'trip' ? 'onBoard' : entry.record.kind]}
+      {...ENTRY_STYLES[getEntryKind(entry)]}
       label={describeEntry(entry, format)}
       caption={t(`editors.clash.effects.${outcome}`, { first, second })}
     />

@@ -47,11 +47,10 @@ export function MoveChanges({ preview }: { preview: MovePreview }): ReactElement
 function EntryChangeRow({ change }: { change: EntryChange }): ReactElement {
   const format = useFormat();
   const { entry, action, previousRange } = change;
-  const kind = getEntryKind(entry);
   const captionKey = action === 'remove' && entry.record.note !== '' ? 'removeWithNote' : action;
   return (
     <ListRow
-      {...ENTRY_STYLES[kind === 'trip' ? 'onBoard' : kind]}
+      {...ENTRY_STYLES[getEntryKind(entry)]}
       label={describeEntry(entry, format)}
       caption={t(`planning.move.actions.${captionKey}`, {
         range: format.formatDayRange(previousRange),

@@ -33,7 +33,7 @@ export function ChangePayRulesForm(): ReactElement {
   );
   const baseChange = account.payRuleChanges.find(({ id }) => id === baseRules.changeId) ?? null;
   const target = isCorrection ? baseChange : newChange;
-  const { form, editor, results, save } = usePayRuleEditor({
+  const { form, editor, results, savePayRules } = usePayRuleEditor({
     target,
     baseFields: baseRules.fields,
     isDateEdited: false,
@@ -47,7 +47,7 @@ export function ChangePayRulesForm(): ReactElement {
         results={results}
         saveLabel={t('setup.payRules.save')}
         isSaveDisabled={!form.formState.isDirty}
-        onSave={save}>
+        onSave={savePayRules}>
         <SegmentedControl
           label={t('setup.payRules.mode')}
           choices={MODES.map((value) => ({ value, label: t(`setup.payRules.modes.${value}`) }))}

@@ -30,7 +30,7 @@ export function EditPayRulesForm({
   const saveWithUndo = useSaveWithUndo();
   const [editedDate, setEditedDate] = useState<string>();
   const target = change && { id: change.id, effectiveDate: editedDate ?? change.effectiveDate };
-  const { form, editor, results, save } = usePayRuleEditor({
+  const { form, editor, results, savePayRules } = usePayRuleEditor({
     target,
     baseFields: change ?? profile,
     isDateEdited: target?.effectiveDate !== change?.effectiveDate,
@@ -51,7 +51,7 @@ export function EditPayRulesForm({
         saveLabel={t('setup.payRules.save')}
         deleteLabel={t('setup.payRules.delete')}
         isDeletedElsewhere={isDeletedElsewhere}
-        onSave={save}
+        onSave={savePayRules}
         onDelete={change ? () => deleteChange(change) : undefined}>
         {target ? (
           <EffectiveDateField target={target} onChange={setEditedDate} />

@@ -46,7 +46,7 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
   const today = getDayInTimeZone(clock.now(), profile.timeZone);
   const isBusy = status === 'saving' || status === 'saved';
 
-  function finish(shouldPlan: boolean): void {
+  function saveProfile(shouldPlan: boolean): void {
     setIsPlanning(shouldPlan);
     finishSetup(values, shouldPlan ? getPlanRoute(rota) : undefined);
   }
@@ -62,14 +62,14 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
           label={t('setup.finish.planRota')}
           isBusy={isBusy && isPlanning}
           disabled={isBusy && !isPlanning}
-          onPress={() => finish(true)}
+          onPress={() => saveProfile(true)}
         />
         <Button
           variant="text"
           label={t('setup.finish.goHome')}
           isBusy={isBusy && !isPlanning}
           disabled={isBusy && isPlanning}
-          onPress={() => finish(false)}
+          onPress={() => saveProfile(false)}
         />
       </View>
     </>

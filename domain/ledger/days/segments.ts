@@ -2,6 +2,7 @@ import type { RangeEntry } from './entries';
 
 import type { DayNumber, DayRange } from '~/domain/dates';
 import { compareIds, findFirstIndex } from '~/domain/ledger/ordering';
+import { subtractRanges } from '~/domain/ranges';
 
 export type DayType = 'travel' | 'onBoard' | 'activity' | 'homeLeave' | 'vacation';
 
@@ -88,18 +89,7 @@ export function listSegments(segments: readonly DaySegment[], range: DayRange): 
 
 /** Returns the runs of days in `range` that no segment contains, oldest first. */
 export function listGaps(segments: readonly DaySegment[], range: DayRange): DayRange[] {
-  const gaps: DayRange[] = [];
-  let startDay = range.startDay;
-  for (const segment of listSegments(segments, range)) {
-    if (segment.startDay > startDay) {
-      gaps.push({ startDay, endDay: segment.startDay - 1 });
-    }
-    startDay = segment.endDay + 1;
-  }
-  if (startDay <= range.endDay) {
-    gaps.push({ startDay, endDay: range.endDay });
-  }
-  return gaps;
+  return subtractRanges(range, listSegments(segments, range));
 }
 
 function selectByPriority(first: DaySegment, second: DaySegment): DaySegment {

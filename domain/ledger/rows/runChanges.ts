@@ -1,5 +1,6 @@
 import { ONE_DAY } from '~/domain/amounts';
 import { getDayCount, type DayNumber } from '~/domain/dates';
+import { getAffectedBalance } from '~/domain/ledger/balanceKinds';
 import type { DaySegment } from '~/domain/ledger/days/segments';
 import { getPayRules, type PaySchedule } from '~/domain/ledger/schedule/payRules';
 import type { BalanceChange, BalanceKind, RowReason } from '~/domain/ledger/types';
@@ -29,7 +30,7 @@ export function createRunChanges(
     if (effect === 'neutral') {
       continue;
     }
-    const balance = segment.dayType === 'vacation' ? 'vacation' : 'daysOff';
+    const balance = getAffectedBalance(segment.entry);
     let startDay = Math.max(segment.startDay, openingDay + 1);
     while (startDay <= segment.endDay) {
       if (startDay > rules.endDay) {

@@ -4,6 +4,7 @@ import type { Amount } from '~/domain/amounts';
 import {
   fromDateParts,
   getDateParts,
+  getDaysInMonth,
   toDayNumber,
   type DayNumber,
   type DayRange,
@@ -73,6 +74,5 @@ function getPeriodByRules(fields: PayRuleFields, day: DayNumber): DayRange {
 }
 
 function getMonthlyClose(year: number, month: number, closeDayOfMonth: number): DayNumber {
-  const lastDayOfMonth = fromDateParts(year, month + 1, 1) - 1;
-  return Math.min(fromDateParts(year, month, closeDayOfMonth), lastDayOfMonth);
+  return fromDateParts(year, month, Math.min(closeDayOfMonth, getDaysInMonth(year, month)));
 }

@@ -7,6 +7,7 @@ import { buildLedgerDayByDay } from '~/benchmarks/domain/dayByDayLedger';
 import { HALF_DAY, toDecimalString, type Amount } from '~/domain/amounts';
 import { toDayNumber, toIsoDate } from '~/domain/dates';
 import {
+  BALANCE_KINDS,
   buildLedger,
   getBalance,
   getLowestBalance,
@@ -18,8 +19,6 @@ import {
 } from '~/domain/ledger';
 import { buildCashOut } from '~/tests/support/builders';
 import { LIST_KEYS } from '~/types/records';
-
-const BALANCE_KINDS = ['daysOff', 'vacation'] as const;
 
 function assertForAllLedgers(check: (ledger: Ledger) => void) {
   fc.assert(

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 
-import { type DayRange, getDayCount, intersectRanges } from '~/domain/dates';
+import { type DayRange, getDayCount, intersectRanges } from './dates';
 
 export function shiftRange(range: DayRange, offsetDays: number): DayRange {
   return { startDay: range.startDay + offsetDays, endDay: range.endDay + offsetDays };
