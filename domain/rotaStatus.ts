@@ -1,6 +1,9 @@
 import type { DayNumber, DayRange } from './dates';
 import { findSegment, listSegments, type DaySegment, type Ledger, type RangeEntry } from './ledger';
 
+/** A late crew change is usually logged afterwards, within this many days. */
+const RECENT_TRIP_DAYS = 7;
+
 /** A trip, or consecutive logged days ashore. */
 export interface RotaPhase extends DayRange {
   segments: DaySegment[];
@@ -14,6 +17,8 @@ export interface RotaStatus {
   phase: RotaPhase | null;
   /** The trip in progress, or else the next one. */
   trip: RangeEntry | null;
+  /** Between trips, the last one if it ended within `RECENT_TRIP_DAYS`. */
+  recentTrip: RangeEntry | null;
 }
 
 export function getRotaStatus({ segments, today }: Ledger): RotaStatus {
@@ -23,11 +28,18 @@ export function getRotaStatus({ segments, today }: Ledger): RotaStatus {
     segment,
     phase: range && { ...range, segments: listSegments(segments, range) },
     trip: findTripFrom(segments, today),
+    recentTrip: findRecentTrip(segments, today),
   };
 }
 
 function findTripFrom(segments: readonly DaySegment[], startDay: DayNumber): RangeEntry | null {
   return listSegments(segments, { startDay, endDay: Infinity }).find(isTripSegment)?.entry ?? null;
+}
+
+function findRecentTrip(segments: readonly DaySegment[], today: DayNumber): RangeEntry | null {
+  const range = { startDay: today - RECENT_TRIP_DAYS, endDay: today };
+  const trip = listSegments(segments, range).findLast(isTripSegment)?.entry;
+  return trip && trip.endDay < today ? trip : null;
 }
 
 function getPhaseRange(segments: readonly DaySegment[], segment: DaySegment): DayRange {

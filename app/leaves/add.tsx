@@ -9,6 +9,10 @@ import { usePrefill } from '~/hooks/editors/usePrefill';
 
 export default function AddLeaveScreen(): ReactElement {
   const leave = usePrefill(suggestLeave);
+  const suggestions = usePrefill((ledger, prefill) => ({
+    home: suggestLeave(ledger, { ...prefill, kind: 'home' }).fields,
+    vacation: suggestLeave(ledger, { ...prefill, kind: 'vacation' }).fields,
+  }));
   const activity = usePrefill(suggestActivity);
   const [activitySource, setActivitySource] = useState<EntrySource<'activity'> | null>(null);
 
@@ -24,6 +28,6 @@ export default function AddLeaveScreen(): ReactElement {
   return activitySource ? (
     <ActivityForm {...activitySource} />
   ) : (
-    <LeaveForm {...leave} onSwitchToActivity={switchToActivity} />
+    <LeaveForm {...leave} suggestions={suggestions} onSwitchToActivity={switchToActivity} />
   );
 }

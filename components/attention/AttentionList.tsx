@@ -5,10 +5,12 @@ import { OverlapRow } from './OverlapRow';
 import { UnloggedRow } from './UnloggedRow';
 
 import { CheckStatusRow } from '~/components/payslip/CheckStatusRow';
+import { ReviewRow } from '~/components/sync/ReviewRow';
 import { ListGroup, ListRow } from '~/components/ui';
 import { toIsoDate } from '~/domain/dates';
 import { useAttention } from '~/hooks/planning/useAttention';
 import { useFormat } from '~/hooks/useFormat';
+import { useSyncStatus } from '~/hooks/useSyncStatus';
 import { t } from '~/locales';
 
 /** Lists whatever makes the balances unreliable. Renders nothing when nothing applies. */
@@ -24,8 +26,17 @@ export function AttentionList(): ReactElement | null {
     differingCloseDay,
     fillGaps,
   } = useAttention();
+  const { conflicts } = useSyncStatus();
 
   const rows = [
+    // First, because a lost edit can be the cause of the gaps and overlaps below it.
+    conflicts.length > 0 && (
+      <ReviewRow
+        key="conflicts"
+        conflictCount={conflicts.length}
+        onPress={() => router.push('/sync/conflicts')}
+      />
+    ),
     overlaps.length > 0 && <OverlapRow key="overlaps" overlaps={overlaps} />,
     gaps.length > 0 && (
       <UnloggedRow key="gaps" gaps={gaps} dayCount={unloggedDayCount} onFill={fillGaps} />

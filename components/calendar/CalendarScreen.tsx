@@ -19,13 +19,14 @@ import {
 import type { DayNumber } from '~/domain/dates';
 import { useHolidays } from '~/hooks/calendar/useHolidays';
 import { useLinkedDay } from '~/hooks/calendar/useLinkedDay';
+import { useShownMonth } from '~/hooks/calendar/useShownMonth';
 import { useAndroidBack } from '~/hooks/setup/useAndroidBack';
 import { useLedger } from '~/hooks/useLedger';
 import { useSheet } from '~/hooks/useSheet';
 
 export function CalendarScreen(): ReactElement {
   const { today, entries } = useLedger();
-  const [month, setMonth] = useState(() => getMonthOfDay(today));
+  const [month, setMonth] = useShownMonth(today);
   const [isYearView, setIsYearView] = useState(false);
   const [sheetDay, setSheetDay] = useState(today);
   const daySheet = useSheet();
@@ -36,7 +37,10 @@ export function CalendarScreen(): ReactElement {
   const agendaMonth = useDeferredValue(month);
   useAndroidBack(useIsFocused() && isYearView, () => setIsYearView(false));
 
-  const changeMonth = useCallback((nextMonth: MonthNumber) => setMonth(clampMonth(nextMonth)), []);
+  const changeMonth = useCallback(
+    (nextMonth: MonthNumber) => setMonth(clampMonth(nextMonth)),
+    [setMonth]
+  );
 
   const openDay = useCallback(
     (day: DayNumber) => {

@@ -16,12 +16,9 @@ import { t } from '~/locales';
 export function RotaHero({ status }: { status: RotaStatus }): ReactElement {
   const router = useRouter();
   const today = useToday();
-  const { icon, tone, label, progress, headline, nextTrip } = describeRota(
-    status,
-    today,
-    useFormat()
-  );
-  const { phase, trip } = status;
+  const format = useFormat();
+  const { icon, tone, label, progress, headline, nextTrip } = describeRota(status, today, format);
+  const { phase, trip, recentTrip } = status;
   const openToday = (): void => router.navigate(`/calendar?date=${toIsoDate(today)}`);
 
   return (
@@ -51,6 +48,16 @@ export function RotaHero({ status }: { status: RotaStatus }): ReactElement {
       </Touchable>
       {!phase && (
         <HeroAction icon="plus" tone={tone} label={t('home.rota.logToday')} onPress={openToday} />
+      )}
+      {recentTrip && (
+        <HeroAction
+          icon="home-clock-outline"
+          tone={tone}
+          label={t('home.rota.homeDateMoved', {
+            date: format.formatWeekdayDate(recentTrip.endDay),
+          })}
+          onPress={() => router.push(`/trips/${recentTrip.record.id}/move`)}
+        />
       )}
       {trip && (
         <HeroAction

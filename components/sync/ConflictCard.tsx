@@ -6,9 +6,11 @@ import { summarizeRecord } from './recordSummary';
 
 import { Field } from '~/components/forms';
 import { Button, Card, ListRow, Text } from '~/components/ui';
+import { mergeNote } from '~/domain/mergeNote';
 import { useRequest } from '~/hooks/auth/useRequest';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useFormat } from '~/hooks/useFormat';
+import { useSaveChanges } from '~/hooks/useSaveChanges';
 import { useSyncStatus } from '~/hooks/useSyncStatus';
 import { t } from '~/locales';
 import { describeServiceError } from '~/locales/serviceErrorText';
@@ -26,6 +28,7 @@ function getExplanation({ kind, refusalReason }: RecordConflict): string {
 
 export function ConflictCard({ conflict }: { conflict: RecordConflict }): ReactElement {
   const { keepCurrent, restoreMine } = useSyncStatus();
+  const saveChanges = useSaveChanges();
   const confirm = useConfirm();
   const request = useRequest();
   const { kind, recordType, currentRecord, losingRecord } = conflict;
@@ -36,6 +39,22 @@ export function ConflictCard({ conflict }: { conflict: RecordConflict }): ReactE
   const isMine = kind !== 'remoteEditLost';
   const keepVersion = (): Promise<void> => request.send(() => keepCurrent(conflict));
   const restoreVersion = (): Promise<void> => request.send(() => restoreMine(conflict));
+
+  function renderMergeButton(record: RecordChange['record'] | null): ReactElement | null {
+    const saveMergedVersion = (): Promise<void> =>
+      request.send(async () => {
+        await saveChanges([{ recordType, record } as RecordChange]);
+        await keepCurrent(conflict);
+      });
+    return record ? (
+      <Button
+        isCompact
+        variant="outlined"
+        label={t('sync.conflicts.mergeNote')}
+        onPress={saveMergedVersion}
+      />
+    ) : null;
+  }
 
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirm({
@@ -61,7 +80,10 @@ export function ConflictCard({ conflict }: { conflict: RecordConflict }): ReactE
           record={currentRecord}
           otherRecord={losingRecord}>
           {kind !== 'refused' && (
-            <Button isCompact label={t('sync.conflicts.keep')} onPress={keepVersion} />
+            <>
+              <Button isCompact label={t('sync.conflicts.keep')} onPress={keepVersion} />
+              {renderMergeButton(mergeNote(currentRecord, losingRecord))}
+            </>
           )}
         </RecordVersion>
       )}
@@ -86,12 +108,15 @@ export function ConflictCard({ conflict }: { conflict: RecordConflict }): ReactE
             />
           </>
         ) : (
-          <Button
-            isCompact
-            variant="outlined"
-            label={t(isMine ? 'sync.conflicts.restoreMine' : 'sync.conflicts.restoreTheirs')}
-            onPress={restoreVersion}
-          />
+          <>
+            <Button
+              isCompact
+              variant="outlined"
+              label={t(isMine ? 'sync.conflicts.restoreMine' : 'sync.conflicts.restoreTheirs')}
+              onPress={restoreVersion}
+            />
+            {renderMergeButton(currentRecord && mergeNote(losingRecord, currentRecord))}
+          </>
         )}
       </RecordVersion>
       {request.errorCode && <Field error={describeServiceError(request.errorCode)} />}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 
+import { ReviewRow } from './ReviewRow';
 import { summarizeRecord } from './recordSummary';
 
 import { Button, ListGroup, ListRow, Text } from '~/components/ui';
@@ -72,11 +73,8 @@ export function SyncDetails({ sheet }: { sheet: SheetController }): ReactElement
           }
         />
         {conflicts.length > 0 && (
-          <ListRow
-            icon="call-split"
-            tone="negative"
-            label={t('sync.reviewRow', { count: conflicts.length })}
-            caption={t('sync.reviewCaption')}
+          <ReviewRow
+            conflictCount={conflicts.length}
             onPress={() => sheet.close(() => router.push('/sync/conflicts'))}
           />
         )}

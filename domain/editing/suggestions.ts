@@ -12,7 +12,7 @@ import {
 import { findSegment, type Ledger, listGaps } from '~/domain/ledger';
 import { MAX_DAY } from '~/domain/limits';
 import { isHomeLeave, isRotaEntry } from '~/domain/planning/dayEntries';
-import type { Activity } from '~/types/records';
+import type { Activity, Leave } from '~/types/records';
 
 const DEFAULT_TRIP_DAYS = 14;
 const DEFAULT_LEAVE_DAYS = 7;
@@ -37,23 +37,28 @@ export function suggestTrip(ledger: Ledger, prefill: Prefill): Suggestion<EntryF
   return { fields: { ...toRecordDates(range), ...travelDays, note: '' }, lastDayCount };
 }
 
-/** Home leave repeats the length of the last one. */
+/** Home leave repeats the length of the last one. A vacation starts in the next home leave. */
 export function suggestLeave(ledger: Ledger, prefill: Prefill): Suggestion<EntryFields<'leave'>> {
-  const kind = prefill.kind ?? 'home';
+  const kind = prefill.kind ?? suggestLeaveKind(ledger, prefill);
   const lastLeave = ledger.entries.findLast(isHomeLeave);
   const lastDayCount = lastLeave && getDayCount(lastLeave);
-  const dayCount = (kind === 'home' ? lastDayCount : undefined) ?? DEFAULT_LEAVE_DAYS;
-  const range = suggestRange(ledger, prefill, dayCount);
+  const range =
+    kind === 'home'
+      ? suggestRange(ledger, prefill, lastDayCount ?? DEFAULT_LEAVE_DAYS)
+      : suggestRange(ledger, prefill, DEFAULT_LEAVE_DAYS, findNextHomeDay(ledger));
   return { fields: { ...toRecordDates(range), kind, note: '' }, lastDayCount };
 }
 
+/** Starts today if today is logged, because a planned rota has no free day until it ends. */
 export function suggestActivity(
   ledger: Ledger,
   prefill: Prefill
 ): Suggestion<EntryFields<'activity'>> {
   const kind = 'training';
   const effect = getRememberedEffect(ledger.account.activities, kind);
-  const range = suggestRange(ledger, prefill, DEFAULT_ACTIVITY_DAYS);
+  const { segments, today } = ledger;
+  const startDay = findSegment(segments, today) ? today : undefined;
+  const range = suggestRange(ledger, prefill, DEFAULT_ACTIVITY_DAYS, startDay);
   return { fields: { ...toRecordDates(range), kind, effect, note: '' } };
 }
 
@@ -67,9 +72,27 @@ export function getRememberedEffect(
   return oldestFirst.pop()?.effect ?? 'neutral';
 }
 
+/** Leave that is added on a day of home leave can only be a vacation. */
+function suggestLeaveKind({ segments }: Ledger, { startDate }: Prefill): Leave['kind'] {
+  const segment = startDate ? findSegment(segments, toDayNumber(startDate)) : null;
+  return segment?.dayType === 'homeLeave' ? 'vacation' : 'home';
+}
+
+function findNextHomeDay({ segments, today }: Ledger): DayNumber | undefined {
+  const segment = segments.find(
+    ({ dayType, endDay }) => dayType === 'homeLeave' && endDay >= today
+  );
+  return segment && Math.max(segment.startDay, today);
+}
+
 /** Prefilled dates win. A suggested range that starts on an unlogged day stops at the next entry. */
-function suggestRange(ledger: Ledger, { startDate, endDate }: Prefill, dayCount: number): DayRange {
-  const startDay = startDate ? toDayNumber(startDate) : suggestStartDay(ledger);
+function suggestRange(
+  ledger: Ledger,
+  { startDate, endDate }: Prefill,
+  dayCount: number,
+  defaultStartDay = suggestStartDay(ledger)
+): DayRange {
+  const startDay = startDate ? toDayNumber(startDate) : defaultStartDay;
   if (startDate && endDate && endDate >= startDate) {
     return { startDay, endDay: toDayNumber(endDate) };
   }

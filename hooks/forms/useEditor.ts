@@ -5,6 +5,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useConfirm } from '~/hooks/useConfirm';
 import { useGoBack } from '~/hooks/useGoBack';
 import { useServices } from '~/hooks/useServices';
+import { useSnackbar } from '~/hooks/useSnackbar';
 import { t } from '~/locales';
 
 export interface Editor {
@@ -25,9 +26,13 @@ export function useEditor({ isDirty, onSaved }: EditorOptions): Editor {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const goBack = useGoBack();
+  const showSnackbar = useSnackbar();
   const [status, setStatus] = useState<Editor['status']>('editing');
   // State updates are not visible to a second tap in the same frame.
   const isLockedRef = useRef(false);
+
+  // The previous screen's snackbar would cover this form's live result.
+  useEffect(() => showSnackbar(null), [showSnackbar]);
 
   usePreventRemove(status === 'saving' || (isDirty && status !== 'saved'), async ({ data }) => {
     if (status === 'saving') {

@@ -1,3 +1,5 @@
+import upperFirst from 'lodash/upperFirst';
+
 import type { DayNumber } from '~/domain/dates';
 import { getPayRules } from '~/domain/ledger';
 import { useFormat } from '~/hooks/useFormat';
@@ -14,6 +16,6 @@ export function usePayslipName(closeDay: DayNumber): string {
   const isMonthly = getPayRules(schedule, closeDay).fields.periodType === 'monthly';
   const isRecent = Math.abs(today - closeDay) <= MAX_MONTH_NAME_AGE_DAYS;
   return t('payslip.name', {
-    period: isMonthly && isRecent ? formatMonth(closeDay) : formatDate(closeDay),
+    period: isMonthly && isRecent ? upperFirst(formatMonth(closeDay)) : formatDate(closeDay),
   });
 }

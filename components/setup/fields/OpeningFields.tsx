@@ -41,7 +41,10 @@ export function OpeningFields({ context }: { context: OpeningContext }): ReactEl
     <>
       <NumberField label={t('common.daysOff')} {...balanceProps} {...daysOff} />
       <NumberField label={t('common.vacation')} {...balanceProps} {...vacation} />
-      <Field label={t('setup.opening.source')} error={source.error}>
+      <Field
+        label={t('setup.opening.source')}
+        hint={source.value ? undefined : t('setup.opening.sourceHint')}
+        error={source.error}>
         <ChoiceList
           label={t('setup.opening.source')}
           choices={[
