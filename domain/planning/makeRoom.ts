@@ -2,8 +2,8 @@ import type { DayRange } from '~/domain/dates';
 import { findClashes, listRangeEntries } from '~/domain/ledger';
 import { type DayEntry, getEntryRange, toDayEntry } from '~/domain/planning/dayEntries';
 import { diffEntries, type PlanResult } from '~/domain/planning/planResult';
-import { subtractRanges } from '~/domain/ranges';
 import { trimEntry } from '~/domain/planning/trimEntry';
+import { subtractRanges } from '~/domain/ranges';
 import type { Account } from '~/types/records';
 
 /** What `makeRoom` does to one clashing entry. */

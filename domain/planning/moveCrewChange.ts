@@ -13,8 +13,8 @@ import {
 } from '~/domain/planning/dayEntries';
 import { addHomeLeave } from '~/domain/planning/homeLeave';
 import { diffEntries, type NoteProblem, type PlanResult } from '~/domain/planning/planResult';
-import { mergeRanges, shiftRange } from '~/domain/ranges';
 import { trimEntry } from '~/domain/planning/trimEntry';
+import { mergeRanges, shiftRange } from '~/domain/ranges';
 import type { Account, Trip } from '~/types/records';
 
 export interface CrewChangeMove {
