@@ -17,7 +17,7 @@ function BalanceCard({
 }): ReactElement {
   const { formatAmount, formatChange } = useFormat();
   return (
-    <Card className="min-w-[45%] max-w-full grow px-3.5 py-3">
+    <Card className="min-w-[48%] max-w-full grow px-3.5 py-3">
       <Figure
         className="max-w-full"
         label={label}

@@ -1,5 +1,6 @@
+import isEqual from 'lodash/isEqual';
 import range from 'lodash/range';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { BandShape, getColumnStyle } from '~/components/calendar/BandShape';
@@ -37,7 +38,11 @@ interface MiniMonthProps {
   onPress?(): void;
 }
 
-export function MiniMonth({ overview, onPress }: MiniMonthProps): ReactElement {
+/** Compared by value, because each rota preview builds new overviews of mostly the same months. */
+export const MiniMonth = memo(function MiniMonth({
+  overview,
+  onPress,
+}: MiniMonthProps): ReactElement {
   const { formatMonthYear, formatShortMonth } = useFormat();
   const today = useToday();
   const { monthRange, weeks, totals } = overview;
@@ -113,4 +118,4 @@ export function MiniMonth({ overview, onPress }: MiniMonthProps): ReactElement {
       </View>
     </Container>
   );
-}
+}, isEqual);
