@@ -1,7 +1,7 @@
 // Screen tests leave `className` unresolved. These compile the theme for the phone, as Metro does.
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { execFileSync } from 'node:child_process';
-import { Platform, View } from 'react-native';
+import { PixelRatio, Platform, View } from 'react-native';
 import { registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { Text, ThemeScope, Touchable } from '~/components/ui';
@@ -23,6 +23,7 @@ const css = execFileSync(
 );
 
 beforeEach(() => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(1);
   setupAllComponents();
   registerCSS(css, { inlineRem: 16 });
 });
@@ -64,6 +65,27 @@ it('selects a weight by font family and gives sizes in points', () => {
     fontSize: 26,
     letterSpacing: -0.5,
     lineHeight: 32,
+  });
+});
+
+// iOS applies the limit to the line height by itself.
+const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
+
+itOnAndroid('limits the line height along with the font size', () => {
+  jest.mocked(PixelRatio.getFontScale).mockReturnValue(2);
+
+  render(
+    <Text variant="strong" maxFontSizeMultiplier={1.5}>
+      Save
+    </Text>,
+    { wrapper: Theme }
+  );
+
+  expect(screen.getByText('Save')).toHaveProp('allowFontScaling', false);
+  expect(screen.getByText('Save')).toHaveStyle({
+    fontFamily: 'Inter_600SemiBold',
+    fontSize: 24,
+    lineHeight: 33,
   });
 });
 

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import {
+  PixelRatio,
+  Platform,
   Text as NativeText,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 import { twMerge } from 'tailwind-merge';
+
+import { FixedScaleText } from './FixedScaleText';
 
 import { LIMITED_FONT_SCALE, TEXT_CLASSES, type TextColor } from '~/constants/theme';
 
@@ -26,20 +30,25 @@ export interface TextProps extends NativeTextProps {
   color?: TextColor;
   /** Gives every digit the same width, for columns of figures. */
   isTabular?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
   isTabular,
+  maxFontSizeMultiplier = variant === 'figure' || variant === 'title' ? LIMITED_FONT_SCALE : 2,
   className,
   style,
   ...props
 }: TextProps): ReactElement {
-  const isLarge = variant === 'figure' || variant === 'title';
+  // Android limits the font size but not the line height, which would overflow grids and bars.
+  const exceedsLimit =
+    Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
+  const Component = exceedsLimit ? FixedScaleText : NativeText;
   return (
-    <NativeText
-      maxFontSizeMultiplier={isLarge ? LIMITED_FONT_SCALE : 2}
+    <Component
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       className={twMerge(VARIANT_CLASSES[variant], TEXT_CLASSES[color], className)}
       style={isTabular ? [TABULAR_STYLE, style] : style}
       {...props}
