@@ -1,13 +1,14 @@
 import type { DatePicker } from '~/services/interaction/datePicker';
 
 const INPUT_STYLE = {
+  boxSizing: 'border-box',
   width: '100%',
   padding: 16,
   borderRadius: 12,
   background: 'rgb(var(--color-surface))',
   color: 'rgb(var(--color-text))',
   font: '18px Inter_500Medium',
-};
+} as const;
 
 export const browserDatePicker: DatePicker = {
   presentation: 'inline',

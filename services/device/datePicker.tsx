@@ -70,7 +70,9 @@ function AndroidPicker(props: DatePickerProps): null {
   );
   useEffect(() => {
     openDialog();
-    return () => void DateTimePickerAndroid.dismiss(mode);
+    return () => {
+      void DateTimePickerAndroid.dismiss(mode);
+    };
   }, [mode]);
   return null;
 }

@@ -3,6 +3,10 @@ import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'exp
 import type { Haptics } from '~/services/interaction/haptics';
 
 export const deviceHaptics: Haptics = {
-  signalSelection: () => void selectionAsync(),
-  signalSuccess: () => void notificationAsync(NotificationFeedbackType.Success),
+  signalSelection() {
+    void selectionAsync();
+  },
+  signalSuccess() {
+    void notificationAsync(NotificationFeedbackType.Success);
+  },
 };
