@@ -6,11 +6,28 @@ import path from 'node:path';
 const OUTPUT_DIRECTORY = 'dist';
 const PLATFORMS = ['ios', 'android'];
 const DEVELOPMENT_SOURCE = /^\/?(dev|tests|e2e|benchmarks)\//;
+/** 6 MB of code, plus the holiday data. */
+const MAX_BYTECODE_BYTES = 6_350_000;
+const EXPECTED_FONTS = [
+  'Inter_400Regular.ttf',
+  'Inter_500Medium.ttf',
+  'Inter_600SemiBold.ttf',
+  'Inter_700Bold.ttf',
+  'MaterialCommunityIcons.ttf',
+  // Unused, but every expo-router layout imports it on Android.
+  'MaterialSymbols_400Regular.ttf',
+];
+// Hermes ships no bytecode compiler for Linux on Arm.
+const HAS_BYTECODE_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+
+interface Bundle {
+  platform: string;
+  byteCount: number;
+  sources: string[];
+}
 
 function exportBundles(): void {
-  // Hermes ships no bytecode compiler for Linux on Arm.
-  const bytecodeFlags =
-    process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+  const bytecodeFlags = HAS_BYTECODE_COMPILER ? [] : ['--no-bytecode'];
   execFileSync(
     'expo',
     ['export', '--source-maps', '--output-dir', OUTPUT_DIRECTORY, ...bytecodeFlags],
@@ -21,7 +38,7 @@ function exportBundles(): void {
   );
 }
 
-function checkBundle(platform: string): void {
+function readBundle(platform: string): Bundle {
   const directory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
   const mapName = readdirSync(directory).find((name) => name.endsWith('.map'));
   if (!mapName) {
@@ -33,15 +50,29 @@ function checkBundle(platform: string): void {
   if (!sources.includes('/createApp.tsx')) {
     throw new Error(`The sources of ${mapName} are not relative to the repository root.`);
   }
-  const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
-  if (developmentSources.length > 0) {
+  const { size } = statSync(path.join(directory, path.basename(mapName, '.map')));
+  return { platform, byteCount: size, sources };
+}
+
+function isUnexpectedFont(source: string): boolean {
+  return /\.[ot]tf$/.test(source) && !EXPECTED_FONTS.includes(path.basename(source));
+}
+
+function checkBundle({ platform, byteCount, sources }: Bundle): void {
+  const unexpectedSources = sources.filter(
+    (source) => DEVELOPMENT_SOURCE.test(source) || isUnexpectedFont(source)
+  );
+  if (unexpectedSources.length > 0) {
+    throw new Error(`The ${platform} bundle must not contain ${unexpectedSources.join(', ')}.`);
+  }
+  if (HAS_BYTECODE_COMPILER && byteCount > MAX_BYTECODE_BYTES) {
     throw new Error(
-      `The ${platform} bundle contains development code: ${developmentSources.join(', ')}`
+      `The ${platform} bundle has ${byteCount} bytes; the limit is ${MAX_BYTECODE_BYTES}.`
     );
   }
-  const megabytes = statSync(path.join(directory, path.basename(mapName, '.map'))).size / 1e6;
-  console.log(`${platform}: ${megabytes.toFixed(2)} MB, ${sources.length} modules, none from dev/`);
+  const megabytes = (byteCount / 1e6).toFixed(2);
+  console.log(`${platform}: ${megabytes} MB, ${sources.length} modules, none from dev/`);
 }
 
 exportBundles();
-PLATFORMS.forEach(checkBundle);
+PLATFORMS.map(readBundle).forEach(checkBundle);
