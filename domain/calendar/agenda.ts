@@ -12,6 +12,7 @@ import {
   type DayRange,
 } from '~/domain/dates';
 import {
+  getAffectedBalance,
   getBalance,
   listCloses,
   listSegments,
@@ -76,8 +77,8 @@ export function listAgendaItems(
 }
 
 function createSegmentItem(ledger: Ledger, segment: DaySegment): AgendaItem {
-  const { startDay, endDay, dayType } = segment;
-  const balance = getItemBalance(ledger, dayType === 'vacation' ? 'vacation' : 'daysOff', endDay);
+  const { startDay, endDay, entry } = segment;
+  const balance = getItemBalance(ledger, getAffectedBalance(entry), endDay);
   return { startDay, endDay, type: 'segment', segment, balance };
 }
 

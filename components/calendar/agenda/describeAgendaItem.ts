@@ -2,7 +2,7 @@ import { ENTRY_STYLES, type EntryStyle } from '~/constants/entryStyles';
 import { toAmount } from '~/domain/amounts';
 import type { AgendaItem, ItemBalance } from '~/domain/calendar/agenda';
 import { getDayKind } from '~/domain/calendar/bands';
-import type { DaySegment } from '~/domain/ledger';
+import { isOutboundDay, type DaySegment } from '~/domain/ledger';
 import { t } from '~/locales';
 import { formatZonedTime } from '~/locales/timeZoneText';
 import type { Formatter } from '~/services/locale/formatter';
@@ -19,11 +19,10 @@ export function joinDetails(details: (string | null | false)[]): string {
 
 export function getSegmentLabel(segment: DaySegment): string {
   const kind = getDayKind(segment);
-  const { entry } = segment;
-  if (kind !== 'travel' || entry.recordType !== 'trip') {
+  if (kind !== 'travel') {
     return t(`common.entryKinds.${kind}`);
   }
-  const isOutbound = segment.startDay < entry.startDay + entry.record.travelOutDays;
+  const isOutbound = isOutboundDay(segment.entry, segment.startDay);
   return isOutbound ? t('calendar.agenda.travelOut') : t('calendar.agenda.travelHome');
 }
 
