@@ -5,16 +5,22 @@ import qrCode from 'qrcode-terminal';
 
 import { getNetworkAddress } from './networkAddress';
 
+import { loadEnvironmentFile } from '~/dev/environmentFile';
+
 const API_PORT = 8000;
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
 const POLL_INTERVAL_MS = 300;
 
+loadEnvironmentFile();
+
 const host = process.env.REACT_NATIVE_PACKAGER_HOSTNAME || getNetworkAddress();
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const processGroups: ConcurrentlyResult[] = [];
+let isStopping = false;
 
 function stopProcesses(): void {
+  isStopping = true;
   processGroups.flatMap((group) => group.commands).forEach((command) => command.kill('SIGINT'));
 }
 
@@ -37,12 +43,10 @@ async function isReachable(url: string): Promise<boolean> {
 
 /** Returns false if a process ends before `url` answers. */
 async function waitUntilReachable(url: string): Promise<boolean> {
-  const hasExited = (): boolean =>
-    processGroups.some((group) => group.commands.some((command) => command.exited));
-  while (!hasExited() && !(await isReachable(url))) {
+  while (!isStopping && !(await isReachable(url))) {
     await delay(POLL_INTERVAL_MS);
   }
-  return !hasExited();
+  return !isStopping;
 }
 
 function printInstructions(): void {
@@ -63,8 +67,12 @@ async function startDevelopment(): Promise<void> {
   if (!(await waitUntilReachable(`http://127.0.0.1:${API_PORT}/health`))) {
     return;
   }
-  // Headless, because two interactive bundlers cannot share a terminal.
-  const env = { EXPO_UNSTABLE_HEADLESS: '1', REACT_NATIVE_PACKAGER_HOSTNAME: host };
+  // Two interactive bundlers cannot share a terminal, and neither needs Expo's online services.
+  const env = {
+    EXPO_OFFLINE: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    REACT_NATIVE_PACKAGER_HOSTNAME: host,
+  };
   startProcess(`expo start --dev-client --port ${PHONE_PORT}`, {
     env: { ...env, EXPO_PUBLIC_API_URL: apiUrl || `http://${host}:${API_PORT}` },
   });

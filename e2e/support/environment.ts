@@ -2,6 +2,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import which from 'which';
 
+import { loadEnvironmentFile } from '~/dev/environmentFile';
+
+loadEnvironmentFile();
+
 export const API_PORT = 8100;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const PREVIEW_PORT = 8101;
