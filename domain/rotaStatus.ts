@@ -1,8 +1,15 @@
 import type { DayNumber, DayRange } from './dates';
-import { findSegment, listSegments, type DaySegment, type Ledger, type RangeEntry } from './ledger';
+import {
+  findSegment,
+  listSegments,
+  listUnloggedGaps,
+  type DaySegment,
+  type Ledger,
+  type RangeEntry,
+} from './ledger';
 
 /** A late crew change is usually logged afterwards, within this many days. */
-const RECENT_TRIP_DAYS = 7;
+const RECENT_TRIP_DAYS = 5;
 
 /** A trip, or consecutive logged days ashore. */
 export interface RotaPhase extends DayRange {
@@ -19,9 +26,12 @@ export interface RotaStatus {
   trip: RangeEntry | null;
   /** Between trips, the last one if it ended within `RECENT_TRIP_DAYS`. */
   recentTrip: RangeEntry | null;
+  /** False when today is logged, or precedes the days that the ledger counts. */
+  isTodayMissing: boolean;
 }
 
-export function getRotaStatus({ segments, today }: Ledger): RotaStatus {
+export function getRotaStatus(ledger: Ledger): RotaStatus {
+  const { segments, today } = ledger;
   const segment = findSegment(segments, today);
   const range = segment && getPhaseRange(segments, segment);
   return {
@@ -29,6 +39,7 @@ export function getRotaStatus({ segments, today }: Ledger): RotaStatus {
     phase: range && { ...range, segments: listSegments(segments, range) },
     trip: findTripFrom(segments, today),
     recentTrip: findRecentTrip(segments, today),
+    isTodayMissing: listUnloggedGaps(ledger, { startDay: today, endDay: today }).length > 0,
   };
 }
 

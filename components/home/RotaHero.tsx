@@ -18,7 +18,7 @@ export function RotaHero({ status }: { status: RotaStatus }): ReactElement {
   const today = useToday();
   const format = useFormat();
   const { icon, tone, label, progress, headline, nextTrip } = describeRota(status, today, format);
-  const { phase, trip, recentTrip } = status;
+  const { phase, trip, recentTrip, isTodayMissing } = status;
   const openToday = (): void => router.navigate(`/calendar?date=${toIsoDate(today)}`);
 
   return (
@@ -46,7 +46,7 @@ export function RotaHero({ status }: { status: RotaStatus }): ReactElement {
         </View>
         {phase && <RotaProgress phase={phase} tone={tone} />}
       </Touchable>
-      {!phase && (
+      {isTodayMissing && (
         <HeroAction icon="plus" tone={tone} label={t('home.rota.logToday')} onPress={openToday} />
       )}
       {recentTrip && (

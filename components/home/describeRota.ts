@@ -27,8 +27,7 @@ export function describeRota(
     ? t('home.rota.nextTrip', { range: format.formatDayRange(trip) })
     : t('home.rota.noTrip');
   return {
-    ...ENTRY_STYLES[segment ? getDayKind(segment) : 'unlogged'],
-    label: segment ? getDayLabel(segment, today) : t('home.rota.unlogged'),
+    ...describeToday(status, today),
     progress:
       phase &&
       t(isAway ? 'home.rota.progress' : 'home.rota.progressAshore', {
@@ -38,6 +37,18 @@ export function describeRota(
     headline: getHeadline(status, today),
     nextTrip: isAway ? null : nextTrip,
   };
+}
+
+function describeToday(
+  { segment, isTodayMissing }: RotaStatus,
+  today: DayNumber
+): EntryStyle & { label: string } {
+  if (segment) {
+    return { ...ENTRY_STYLES[getDayKind(segment)], label: getDayLabel(segment, today) };
+  }
+  return isTodayMissing
+    ? { ...ENTRY_STYLES.unlogged, label: t('home.rota.unlogged') }
+    : { ...ENTRY_STYLES.trip, label: t('home.rota.notStarted') };
 }
 
 function getHeadline({ phase, trip }: RotaStatus, today: DayNumber): string {

@@ -39,6 +39,8 @@ export interface RangePreview {
   roomEffects: RoomEffect[];
   /** Assumes that room is made. Null when that is impossible. */
   entry: EntryPreview | null;
+  /** What saving changes the days off by in the end, including the days that making room removes. */
+  netDaysOffChange: Amount;
 }
 
 /** `changes` must include `draft`. */
@@ -63,13 +65,20 @@ export function previewEntry(
 
 export function previewRangeEntry(ledger: Ledger, draft: DayEntry): RangePreview {
   const roomEffects = describeRoom(ledger.account, draft);
-  if (roomEffects.length === 0) {
-    return { roomEffects, entry: previewEntry(ledger, draft) };
-  }
+  const entry =
+    roomEffects.length === 0 ? previewEntry(ledger, draft) : previewWithRoom(ledger, draft);
+  const netDaysOffChange = entry ? getFinalDaysOff(entry.ledger) - getFinalDaysOff(ledger) : 0;
+  return { roomEffects, entry, netDaysOffChange };
+}
+
+function previewWithRoom(ledger: Ledger, draft: DayEntry): EntryPreview | null {
   let idCount = 0;
   const plan = makeRoom(ledger.account, draft, () => `preview-${++idCount}`);
-  const entry = plan.status === 'ready' ? previewEntry(ledger, draft, plan.changes) : null;
-  return { roomEffects, entry };
+  return plan.status === 'ready' ? previewEntry(ledger, draft, plan.changes) : null;
+}
+
+function getFinalDaysOff(ledger: Ledger): Amount {
+  return getBalance(ledger, 'daysOff', ledger.horizonDay);
 }
 
 export type CashOutRisk =

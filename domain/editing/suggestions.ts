@@ -11,7 +11,7 @@ import {
 } from '~/domain/dates';
 import { findSegment, type Ledger, listGaps } from '~/domain/ledger';
 import { MAX_DAY } from '~/domain/limits';
-import { isHomeLeave, isRotaEntry } from '~/domain/planning/dayEntries';
+import { isHomeLeave, isRotaEntry, isTrip } from '~/domain/planning/dayEntries';
 import type { Activity, Leave } from '~/types/records';
 
 const DEFAULT_TRIP_DAYS = 14;
@@ -72,10 +72,18 @@ export function getRememberedEffect(
   return oldestFirst.pop()?.effect ?? 'neutral';
 }
 
-/** Leave that is added on a day of home leave can only be a vacation. */
-function suggestLeaveKind({ segments }: Ledger, { startDate }: Prefill): Leave['kind'] {
-  const segment = startDate ? findSegment(segments, toDayNumber(startDate)) : null;
-  return segment?.dayType === 'homeLeave' ? 'vacation' : 'home';
+/** Suggests a vacation where home leave is already logged: on `startDate`, or after the planned trips. */
+function suggestLeaveKind(ledger: Ledger, { startDate }: Prefill): Leave['kind'] {
+  const hasHomeLeave = startDate
+    ? findSegment(ledger.segments, toDayNumber(startDate))?.dayType === 'homeLeave'
+    : isRotaPlannedAhead(ledger);
+  return hasHomeLeave ? 'vacation' : 'home';
+}
+
+function isRotaPlannedAhead({ entries, today }: Ledger): boolean {
+  const lastEntry = entries.findLast(isRotaEntry);
+  const hasFutureTrip = entries.some((entry) => isTrip(entry) && entry.startDay > today);
+  return hasFutureTrip && lastEntry !== undefined && isHomeLeave(lastEntry);
 }
 
 function findNextHomeDay({ segments, today }: Ledger): DayNumber | undefined {

@@ -27,7 +27,7 @@ function expectDates(firstDay: string, lastDay: string) {
 
 describe('after a trip', () => {
   test('Home leads to the crew change that has just passed', async () => {
-    const app = await renderApp({ account, now: '2027-03-21T12:00:00Z' });
+    const app = await renderApp({ account, now: '2027-03-19T12:00:00Z' });
 
     await press(/^Didn’t get home on Sun,? 14 Mar/);
     await press('Save new date');
@@ -39,7 +39,7 @@ describe('after a trip', () => {
 
   test.each([
     ['on the last day of the trip', '2027-03-14'],
-    ['more than a week later', '2027-03-22'],
+    ['six days later', '2027-03-20'],
   ])('Home does not ask about it %s', async (_, date) => {
     await renderApp({ account, now: `${date}T12:00:00Z` });
 
@@ -48,21 +48,36 @@ describe('after a trip', () => {
 });
 
 describe('with a planned rota', () => {
-  test('a vacation starts on the next day of home leave', async () => {
+  test('new leave is a vacation from the next day of home leave', async () => {
     await renderApp({ account, url: '/leaves/add' });
 
-    await choose('Vacation');
-
+    expect(screen.getByRole('radio', { name: 'Vacation' })).toBeChecked();
     expectDates('15 Mar', '21 Mar');
   });
 
-  test('chosen dates survive a change to vacation', async () => {
+  test('a change to home leave suggests the days after the rota', async () => {
     await renderApp({ account, url: '/leaves/add' });
-    await pickDate('Last day', '2027-05-12');
 
-    await choose('Vacation');
+    await choose('Home leave');
 
-    expectDates('10 May', '12 May');
+    expectDates('10 May', '30 May');
+  });
+
+  test('chosen dates survive a change to home leave', async () => {
+    await renderApp({ account, url: '/leaves/add' });
+    await pickDate('Last day', '2027-03-17');
+
+    await choose('Home leave');
+
+    expectDates('15 Mar', '17 Mar');
+  });
+
+  test('sick days during a trip show the days off that they forgo', async () => {
+    await renderApp({ account, url: '/activities/add' });
+
+    await choose('3 days');
+
+    expect(screen.getByText(/Making room changes your days off by −3.00/)).toBeOnTheScreen();
   });
 
   test('leave that is added on a day of home leave is a vacation', async () => {
@@ -78,6 +93,13 @@ describe('with a planned rota', () => {
 
     expectDates('10 Mar', '10 Mar');
   });
+});
+
+test('Home does not ask to log a day before the first entry', async () => {
+  await renderApp({ account, now: '2027-02-27T12:00:00Z' });
+
+  expect(screen.getByText('Counting hasn’t started yet')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Log today' })).toBeNull();
 });
 
 test('the calendar shows the new month when the app resumes in it', async () => {

@@ -68,8 +68,12 @@ export function LeaveForm({
       balance={isHomeLeave ? 'daysOff' : 'vacation'}
       presetDayCounts={PRESET_DAY_COUNTS}
       lastDayCount={isHomeLeave ? lastDayCount : undefined}
-      kindControl={kindControl}
-      link={activityLink}>
+      kindControl={
+        <>
+          {kindControl}
+          {activityLink}
+        </>
+      }>
       <Field hint={t(`editors.leave.hints.${kind.value}`)}>
         {preview && <LeaveBar leave={fields} />}
       </Field>

@@ -58,7 +58,13 @@ export function RangeScreen<Type extends RangeRecordType>({
         presetDayCounts={presetDayCounts}
         lastDayCount={lastDayCount}
       />
-      {roomEffects.length > 0 && <ClashNotice effects={roomEffects} onMakeRoom={makeRoomAndSave} />}
+      {preview && roomEffects.length > 0 && (
+        <ClashNotice
+          effects={roomEffects}
+          netDaysOffChange={preview.netDaysOffChange}
+          onMakeRoom={makeRoomAndSave}
+        />
+      )}
       {children}
       {entry?.negativeClose && entry.change < 0 && (
         <NegativeCloseWarning balance={balance} close={entry.negativeClose} />

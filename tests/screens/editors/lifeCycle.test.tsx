@@ -162,8 +162,7 @@ test.each([
 test('Undo of a deletion is refused once a new entry has taken the days', async () => {
   const app = await renderTripEditor();
   await press('Delete trip');
-  await press('Add trip');
-  await press('Save trip');
+  await saveOnOtherDevice(app, buildTrip({ startDate: trip.startDate, endDate: trip.endDate }));
 
   await press('Undo');
 
