@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createDeletion } from '~/domain/recordChanges';
 import { choose, pickDate, press, settle, toggleSwitch, typeText } from '~/tests/support/actions';
@@ -295,5 +295,18 @@ describe('a press', () => {
     await press(/^(Back|Cancel)$/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
+  });
+});
+
+test('two switches changed within one storage write are both saved', async () => {
+  const app = await renderApp({ url: '/settings/reminders' });
+
+  fireEvent.press(screen.getByRole('switch', { name: 'Period close' }));
+  fireEvent.press(screen.getByRole('switch', { name: 'Events' }));
+  await settle();
+
+  expect(app.getServerAccount().profile).toMatchObject({
+    closeReminderOn: false,
+    eventRemindersOn: false,
   });
 });
