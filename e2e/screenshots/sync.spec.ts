@@ -17,7 +17,7 @@ async function editTripOffline(page, openApp) {
 async function openReview(page) {
   await setOffline(page, false);
   await page.getByRole('button', { name: '1 to review' }).tap();
-  await page.getByRole('button', { name: 'Review 1 change' }).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Review 1 change' }).tap();
   await expect(page.getByRole('heading', { name: 'Review changes' })).toBeVisible();
 }
 

@@ -1,4 +1,4 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { press, settle, typeText } from '~/tests/support/actions';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
@@ -26,7 +26,9 @@ async function editNoteOffline() {
 async function openReview(app: TestApp) {
   await setOnline(app, true);
   await press('1 to review');
-  await press(/Review 1 change/);
+  // Home, below the sheet, has the same row.
+  fireEvent.press(screen.getAllByRole('button', { name: /Review 1 change/ }).at(-1));
+  await settle();
 }
 
 async function openLostEdit() {
