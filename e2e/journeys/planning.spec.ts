@@ -1,12 +1,7 @@
-import type { Page } from '@playwright/test';
-
+import { getButton } from '~/e2e/support/crewSteps';
 import { pickDate, setOffline } from '~/e2e/support/device';
 import { expect, test } from '~/e2e/support/fixtures';
 import { buildAccount } from '~/tests/support/builders';
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('a rota, a delay and a payslip check made offline reach a second device', async ({
   page,

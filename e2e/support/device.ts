@@ -45,5 +45,18 @@ export async function pickDate(page: Page, label: string, value: string) {
 /** Airplane mode. Chromium's emulation does not raise the connection event that NetInfo uses. */
 export async function setOffline(page: Page, isOffline: boolean) {
   await page.context().setOffline(isOffline);
-  await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
+  await page.evaluate(() => {
+    const { connection } = navigator as Navigator & { connection: EventTarget };
+    connection.dispatchEvent(new Event('change'));
+  });
+}
+
+/** Moves the running page's clock to `now` and resumes the app. A reload undoes the move. */
+export async function resumeAt(page: Page, now: string) {
+  await page.evaluate((nowMs) => {
+    const getPreviousTime = Date.now;
+    const offsetMs = nowMs - getPreviousTime();
+    Date.now = () => getPreviousTime() + offsetMs;
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, Date.parse(now));
 }
