@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import {
   createContext,
   type PropsWithChildren,
@@ -7,7 +8,6 @@ import {
   useState,
 } from 'react';
 import { AppState } from 'react-native';
-import isEqual from 'lodash/isEqual';
 
 import { getDateParts } from '~/domain/dates';
 import { useServices } from '~/hooks/useServices';

@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import axios from 'axios';
+import axios, { create as createAxiosInstance } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
@@ -21,7 +21,7 @@ export async function createUser(account: Account | null, apiUrl = API_URL) {
     email,
     password: PASSWORD,
   });
-  const client = axios.create({
+  const client = createAxiosInstance({
     baseURL: apiUrl,
     headers: { Authorization: `Bearer ${tokens.accessToken}` },
   });
