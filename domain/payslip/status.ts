@@ -1,4 +1,6 @@
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+import orderBy from 'lodash/orderBy';
 
 import { type DayNumber, toDayNumber } from '~/domain/dates';
 import {
@@ -39,19 +41,15 @@ export type CheckStatus =
   | { state: 'matches'; closeDay: DayNumber; check: PayslipCheck }
   | DifferingStatus;
 
+/** Returns the most recently saved record that counts towards `balance` by `closeDay`. */
+type FindLatestEdit = (balance: BalanceKind, closeDay: DayNumber) => LaterEdit | undefined;
+
 /** A check stores only the payslip's figures, so its status follows every edit and deletion. */
 export function getCheckStatus(ledger: Ledger, closeDay: DayNumber): CheckStatus {
   if (closeDay <= ledger.openingDay) return { state: 'beforeOpening', closeDay };
   const check = findPayslipCheck(ledger, closeDay);
   if (!check) return { state: closeDay > ledger.today ? 'notClosed' : 'unchecked', closeDay };
-
-  const differences = listDifferences(ledger, check);
-  if (differences.length === 0) return { state: 'matches', closeDay, check };
-  const laterEdits = differences
-    .flatMap(({ balance }) => listBalanceRecords(ledger, balance))
-    .filter((edit) => edit.day <= closeDay && getEditTime(edit) > getEditTime(check));
-  const laterEdit = maxBy(laterEdits, getEditTime) ?? null;
-  return { state: 'differs', closeDay, check, differences, laterEdit };
+  return compareCheck(ledger, check, createEditFinder(ledger));
 }
 
 /**
@@ -66,11 +64,36 @@ export function findUnresolvedCheck(ledger: Ledger): DifferingStatus | null {
   const hasLaterMatch = ({ balance, closeDay }: BalanceComparison): boolean =>
     matches.some((match) => match.balance === balance && match.closeDay > closeDay);
 
-  const unresolved = checks
-    .map((check) => getCheckStatus(ledger, toDayNumber(check.closeDate)))
-    .filter((status) => status.state === 'differs')
-    .find((status) => !status.differences.every(hasLaterMatch) || isPeriodEdited(ledger, status));
-  return unresolved ?? null;
+  const findLatestEdit = createEditFinder(ledger);
+  for (const check of checks) {
+    const status = compareCheck(ledger, check, findLatestEdit);
+    if (status.state !== 'differs') continue;
+    if (!status.differences.every(hasLaterMatch) || isPeriodEdited(ledger, status)) return status;
+  }
+  return null;
+}
+
+function compareCheck(
+  ledger: Ledger,
+  check: PayslipCheck,
+  findLatestEdit: FindLatestEdit
+): CheckStatus {
+  const closeDay = toDayNumber(check.closeDate);
+  const differences = listDifferences(ledger, check);
+  if (differences.length === 0) return { state: 'matches', closeDay, check };
+  const laterEdits = differences
+    .flatMap(({ balance }) => findLatestEdit(balance, closeDay) ?? [])
+    .filter((edit) => getEditTime(edit) > getEditTime(check));
+  const laterEdit = maxBy(laterEdits, getEditTime) ?? null;
+  return { state: 'differs', closeDay, check, differences, laterEdit };
+}
+
+/** Lists and sorts each balance's records once, however many checks are compared. */
+function createEditFinder(ledger: Ledger): FindLatestEdit {
+  const listLatestFirst = memoize((balance: BalanceKind) =>
+    orderBy(listBalanceRecords(ledger, balance), getEditTime, 'desc')
+  );
+  return (balance, closeDay) => listLatestFirst(balance).find((edit) => edit.day <= closeDay);
 }
 
 function isPeriodEdited(ledger: Ledger, { closeDay, laterEdit }: DifferingStatus): boolean {
