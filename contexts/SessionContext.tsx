@@ -3,6 +3,8 @@ import {
   type PropsWithChildren,
   type ReactElement,
   useEffect,
+  useLayoutEffect,
+  useMemo,
   useState,
 } from 'react';
 import { AppState } from 'react-native';
@@ -10,6 +12,7 @@ import { AppState } from 'react-native';
 import { useRequiredContext } from './useRequiredContext';
 
 import { useServices } from '~/hooks/useServices';
+import { createObservable } from '~/services/observable';
 import { createSession, type Session } from '~/services/session/session';
 
 const SessionContext = createContext<Session | null>(null);
@@ -31,6 +34,26 @@ export function SessionProvider({ children }: PropsWithChildren): ReactElement {
   }, [session]);
 
   return <SessionContext.Provider value={session}>{children}</SessionContext.Provider>;
+}
+
+/** While `isPaused`, the children keep the records that they have, so a save does not render them. */
+export function PausableAccountProvider({
+  isPaused,
+  children,
+}: PropsWithChildren<{ isPaused: boolean }>): ReactElement {
+  const session = useSessionContext();
+  const [account] = useState(() => createObservable(session.account.getValue()));
+
+  // A layout effect, so that outdated records are replaced before the first paint after a pause.
+  useLayoutEffect(() => {
+    if (isPaused) return;
+    const copyAccount = (): void => account.setValue(session.account.getValue());
+    copyAccount();
+    return session.account.subscribe(copyAccount);
+  }, [isPaused, session, account]);
+
+  const pausableSession = useMemo(() => ({ ...session, account }), [session, account]);
+  return <SessionContext.Provider value={pausableSession}>{children}</SessionContext.Provider>;
 }
 
 export function useSessionContext(): Session {

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppHeader } from '~/components/shell/AppHeader';
 import { TabBar } from '~/components/shell/TabBar';
+import { TabScene } from '~/components/shell/TabScene';
 import { SyncBadge } from '~/components/sync/SyncBadge';
 import { useColors } from '~/hooks/useColors';
 
@@ -16,6 +17,7 @@ export default function TabsLayout(): ReactElement {
       </AppHeader>
       <Tabs
         tabBar={(props) => <TabBar {...props} />}
+        screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
         screenOptions={{ headerShown: false, sceneStyle: { backgroundColor: background } }}>
         <Tabs.Screen name="index" />
       </Tabs>

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { press, settle } from '~/tests/support/actions';
+import { openTab, press, settle } from '~/tests/support/actions';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -35,6 +35,26 @@ describe('Today', () => {
     );
     await settle();
     expect(screen.getByRole('button', { name: 'Days off: 13.00' })).toBeOnTheScreen();
+  });
+});
+
+describe('A tab that is not selected', () => {
+  async function deleteTripFromLedger() {
+    await renderApp({ account });
+    await openTab('Ledger');
+    await press(/^On board, .*, planned$/);
+    await press('Delete trip');
+  }
+
+  test('it does not render after a save', async () => {
+    await deleteTripFromLedger();
+    expect(screen.getByLabelText('Days off: 10.00', { includeHiddenElements: true })).toBeTruthy();
+  });
+
+  test('it shows the save once it is selected', async () => {
+    await deleteTripFromLedger();
+    await openTab('Home');
+    expect(screen.getByRole('button', { name: 'Days off: 0.00' })).toBeOnTheScreen();
   });
 });
 
