@@ -2,12 +2,14 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
+import { DiscardGuard } from './DiscardGuard';
 import { Field } from './Field';
 import { KeyboardLayout } from './KeyboardLayout';
 
 import { Banner, Button, Figure, type FigureProps, ScreenHeader } from '~/components/ui';
 import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import type { Editor } from '~/hooks/forms/useEditor';
+import { useValueUntilSave } from '~/hooks/forms/useValueUntilSave';
 import { t } from '~/locales';
 
 /** Below this window height the keyboard leaves no room for both the results and a field. */
@@ -46,6 +48,8 @@ export function FormScreen({
   const hasRoomForResults = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_RESULTS;
   const isBusy = editor.status === 'saving' || editor.status === 'saved';
   const error = editor.status === 'failed' ? t('common.saveFailed') : footerError;
+  // React skips unchanged elements, so the steps of a save do not render the fields again.
+  const fields = useValueUntilSave(children, editor);
 
   const footer = (
     <>
@@ -68,6 +72,7 @@ export function FormScreen({
 
   return (
     <View className="flex-1 bg-background">
+      <DiscardGuard editor={editor} />
       <ScreenHeader title={title} dismissal="cancel" />
       <KeyboardLayout footer={footer}>
         {isDeletedElsewhere && !isBusy && (
@@ -77,7 +82,7 @@ export function FormScreen({
             message={t('common.deletedElsewhere.message')}
           />
         )}
-        {children}
+        {fields}
         {onDelete && !isDeletedElsewhere && (
           <Button
             variant="destructive"

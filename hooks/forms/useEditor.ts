@@ -1,15 +1,13 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { useConfirm } from '~/hooks/useConfirm';
 import { useGoBack } from '~/hooks/useGoBack';
 import { useServices } from '~/hooks/useServices';
 import { useSnackbar } from '~/hooks/useSnackbar';
-import { t } from '~/locales';
 
 export interface Editor {
   status: 'editing' | 'saving' | 'failed' | 'saved';
+  /** FormScreen asks before it discards a dirty form. */
+  isDirty: boolean;
   /** Runs `write` unless one is running or has succeeded, then leaves the screen. */
   commit(write: () => Promise<unknown>): Promise<void>;
 }
@@ -20,11 +18,9 @@ interface EditorOptions {
   onSaved?(): void;
 }
 
-/** The life cycle of a form screen: one write at a time, and a prompt before edits are discarded. */
+/** The life cycle of a form screen: one write at a time, then the return to the previous screen. */
 export function useEditor({ isDirty, onSaved }: EditorOptions): Editor {
   const { haptics } = useServices();
-  const navigation = useNavigation();
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const showSnackbar = useSnackbar();
   const [status, setStatus] = useState<Editor['status']>('editing');
@@ -33,22 +29,6 @@ export function useEditor({ isDirty, onSaved }: EditorOptions): Editor {
 
   // The previous screen's snackbar would cover this form's live result.
   useEffect(() => showSnackbar(null), [showSnackbar]);
-
-  usePreventRemove(status === 'saving' || (isDirty && status !== 'saved'), async ({ data }) => {
-    if (status === 'saving') {
-      return;
-    }
-    const isConfirmed = await confirm({
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      navigation.dispatch(data.action);
-    }
-  });
 
   const leaveScreen = useEffectEvent(onSaved ?? goBack);
   useEffect(() => {
@@ -73,5 +53,5 @@ export function useEditor({ isDirty, onSaved }: EditorOptions): Editor {
     }
   }
 
-  return { status, commit };
+  return { status, isDirty, commit };
 }

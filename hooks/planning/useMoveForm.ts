@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { useMemo, useState } from 'react';
 
-import { useValueUntilSave } from './useValueUntilSave';
 
 import { type DayNumber, toDayNumber } from '~/domain/dates';
 import {
@@ -11,6 +10,7 @@ import {
 } from '~/domain/planning/moveCrewChange';
 import { type MovePreview, previewMove } from '~/domain/planning/previewMove';
 import { type Editor, useEditor } from '~/hooks/forms/useEditor';
+import { useValueUntilSave } from '~/hooks/forms/useValueUntilSave';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';

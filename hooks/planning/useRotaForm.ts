@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
-import { useValueUntilSave } from './useValueUntilSave';
 
 import { toDayNumber } from '~/domain/dates';
 import {
@@ -19,6 +18,7 @@ import {
   type RotaPrefill,
 } from '~/domain/planning/rota/rotaForm';
 import { type Editor, useEditor } from '~/hooks/forms/useEditor';
+import { useValueUntilSave } from '~/hooks/forms/useValueUntilSave';
 import { useFormat } from '~/hooks/useFormat';
 import { useLedger } from '~/hooks/useLedger';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';

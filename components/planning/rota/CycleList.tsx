@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import isEqual from 'lodash/isEqual';
+import { memo, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, ListGroup, ListRow, Text } from '~/components/ui';
@@ -28,7 +29,12 @@ export function CycleList({ cycles }: { cycles: CyclePreview[] }): ReactElement 
   );
 }
 
-function CycleRow({ cycle, number }: { cycle: CyclePreview; number: number }): ReactElement {
+interface CycleRowProps {
+  cycle: CyclePreview;
+  number: number;
+}
+
+const CycleRow = memo(function CycleRow({ cycle, number }: CycleRowProps): ReactElement {
   const { formatAmount, formatChange, formatDayRange } = useFormat();
   const range = formatDayRange(cycle);
   const balance = formatAmount(cycle.closingBalance);
@@ -54,4 +60,4 @@ function CycleRow({ cycle, number }: { cycle: CyclePreview; number: number }): R
       <ListRow label={t('planning.rota.cycle', { number })} caption={range} trailing={figures} />
     </View>
   );
-}
+}, isEqual);

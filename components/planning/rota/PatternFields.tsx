@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Field, NumberField } from '~/components/forms';
@@ -19,7 +19,11 @@ export function listPresetChoices(): Choice<string>[] {
   ];
 }
 
-export function PatternFields({ control }: { control: RotaControl }): ReactElement {
+export const PatternFields = memo(function PatternFields({
+  control,
+}: {
+  control: RotaControl;
+}): ReactElement {
   const presetId = useField(control, 'presetId');
   const daysOn = useField(control, 'daysOn');
   const daysOff = useField(control, 'daysOff');
@@ -65,4 +69,4 @@ export function PatternFields({ control }: { control: RotaControl }): ReactEleme
       )}
     </>
   );
-}
+});

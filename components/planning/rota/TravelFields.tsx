@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Field } from '~/components/forms';
 import { ListGroup, SegmentedControl, Stepper } from '~/components/ui';
@@ -9,7 +9,11 @@ import { t } from '~/locales';
 
 const TRAVEL_SOURCES = ['daysOff', 'daysOn'] as const;
 
-export function TravelFields({ control }: { control: RotaControl }): ReactElement {
+export const TravelFields = memo(function TravelFields({
+  control,
+}: {
+  control: RotaControl;
+}): ReactElement {
   const outDays = useField(control, 'travelOutDays');
   const backDays = useField(control, 'travelBackDays');
   const source = useField(control, 'travelSource');
@@ -43,4 +47,4 @@ export function TravelFields({ control }: { control: RotaControl }): ReactElemen
       )}
     </>
   );
-}
+});
