@@ -16,6 +16,12 @@ export function useSyncStatus(): SyncStatusValue {
   }, [status, recordActions]);
 }
 
+/** The number of conflicts to review, without the renders of `useSyncStatus`. */
+export function useConflictCount(): number {
+  const { syncStatus } = useSessionContext();
+  return useSyncExternalStore(syncStatus.subscribe, () => syncStatus.getValue().conflicts.length);
+}
+
 /** "Sync now" for pull to refresh, without the renders of `useSyncStatus`. */
 export function useSyncNow(): RecordActions['syncNow'] {
   return useSessionContext().recordActions.syncNow;

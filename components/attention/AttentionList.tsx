@@ -10,7 +10,7 @@ import { ListGroup, ListRow } from '~/components/ui';
 import { toIsoDate } from '~/domain/dates';
 import { useAttention } from '~/hooks/planning/useAttention';
 import { useFormat } from '~/hooks/useFormat';
-import { useSyncStatus } from '~/hooks/useSyncStatus';
+import { useConflictCount } from '~/hooks/useSyncStatus';
 import { t } from '~/locales';
 
 /** Lists whatever makes the balances unreliable. Renders nothing when nothing applies. */
@@ -26,14 +26,14 @@ export function AttentionList(): ReactElement | null {
     differingCloseDay,
     fillGaps,
   } = useAttention();
-  const { conflicts } = useSyncStatus();
+  const conflictCount = useConflictCount();
 
   const rows = [
     // First, because a lost edit can be the cause of the gaps and overlaps below it.
-    conflicts.length > 0 && (
+    conflictCount > 0 && (
       <ReviewRow
         key="conflicts"
-        conflictCount={conflicts.length}
+        conflictCount={conflictCount}
         onPress={() => router.push('/sync/conflicts')}
       />
     ),
