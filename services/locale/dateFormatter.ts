@@ -36,6 +36,11 @@ export interface DateFormatter {
   formatTimestamp(timestampMs: number): string;
 }
 
+/** Replaces the spaces beside the day of the month with no-break spaces. */
+function preventLineBreaks(dateText: string): string {
+  return dateText.replace(/ ?\b\d{1,2}\b\.? ?/, (dayText) => dayText.replace(/ /g, '\u00A0'));
+}
+
 export function createDateFormatter(locale: DeviceLocale, currentYear: number): DateFormatter {
   // Hermes on iOS ignores the `calendar` option, so the tag selects the Gregorian calendar.
   const languageTag = `${locale.languageTag}-u-ca-gregory`;
@@ -54,7 +59,10 @@ export function createDateFormatter(locale: DeviceLocale, currentYear: number): 
 
   function createDayFormat(options: Intl.DateTimeFormatOptions): FormatDay {
     const format = createFormat(options);
-    return memoize((day: DayNumber) => format(day * MILLISECONDS_PER_DAY));
+    return memoize((day: DayNumber) => {
+      const text = format(day * MILLISECONDS_PER_DAY);
+      return options.month === 'short' ? preventLineBreaks(text) : text;
+    });
   }
 
   function createDateFormat(options: Intl.DateTimeFormatOptions): FormatDay {

@@ -30,16 +30,20 @@ test('an exact amount keeps all of its decimals', () => {
   expect(norwegian.formatExact(toAmount('0.714286'))).toBe('0,714286');
 });
 
+test('a short date cannot break between its day and its month', () => {
+  expect(norwegian.formatDate(february.endDay)).toBe('25.\u00a0feb.');
+});
+
 test('a date in another year includes the year', () => {
-  expect(british.formatDate(toDayNumber('2026-12-25'))).toBe('25 Dec 2026');
+  expect(british.formatDate(toDayNumber('2026-12-25'))).toBe('25\u00a0Dec 2026');
 });
 
 test('a range within one month names the month once when the day comes first', () => {
-  expect(british.formatDayRange(february)).toBe('7–25 Feb');
+  expect(british.formatDayRange(february)).toBe('7–25\u00a0Feb');
 });
 
 test('a range follows a locale that puts the month first', () => {
-  expect(american.formatDayRange(february)).toBe('Feb 7 – Feb 25');
+  expect(american.formatDayRange(february)).toBe('Feb\u00a07 – Feb\u00a025');
 });
 
 test('a time follows the phone’s 12-hour clock', () => {

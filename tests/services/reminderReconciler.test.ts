@@ -36,7 +36,7 @@ describe('content', () => {
       {
         timestampMs: Date.parse('2027-03-20T09:30Z'),
         title: 'Medical',
-        body: expect.stringMatching(/^Sat,? 20 Mar, 10:30$/),
+        body: expect.stringMatching(/^Sat,?\s20\sMar, 10:30$/),
         route: '/calendar?date=2027-03-20',
       },
     ]);

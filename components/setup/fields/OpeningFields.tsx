@@ -14,8 +14,6 @@ import { useField } from '~/hooks/forms/useField';
 import { useFormat } from '~/hooks/useFormat';
 import { t } from '~/locales';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 /** The two opening balances, and the date that they are from. */
 export function OpeningFields({ context }: { context: OpeningContext }): ReactElement {
   const { formatDate, formatExact, formatWeekdayDate } = useFormat();
@@ -50,9 +48,7 @@ export function OpeningFields({ context }: { context: OpeningContext }): ReactEl
           choices={[
             {
               value: 'payslip' as const,
-              label: t('setup.opening.payslip', {
-                date: formatDate(payslipDay).replace(/ /g, NO_BREAK_SPACE),
-              }),
+              label: t('setup.opening.payslip', { date: formatDate(payslipDay) }),
             },
             { value: 'firstEntry' as const, label: t('setup.opening.firstEntry') },
           ]}
