@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Field, KeyboardLayout, TextField } from '~/components/forms';
 import { ExportRecordsButton } from '~/components/shell/ExportRecordsButton';
 import { Banner, Button, ScreenHeader } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { useRequest } from '~/hooks/auth/useRequest';
 import { type ServiceErrorCode, useSession } from '~/hooks/useSession';
 import { t } from '~/locales';
@@ -23,7 +24,9 @@ export default function DeleteAccountScreen(): ReactElement {
 
   const footer = (
     <>
-      {request.errorCode && <Field error={describeFailure(request.errorCode)} />}
+      {request.errorCode && (
+        <Field error={describeFailure(request.errorCode)} maxErrorFontScale={LIMITED_FONT_SCALE} />
+      )}
       <Button
         variant="destructive"
         icon="trash-can-outline"

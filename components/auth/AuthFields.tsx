@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { TextField, type TextFieldProps } from '~/components/forms/TextField';
 import { IconButton } from '~/components/ui';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { t } from '~/locales';
 
 type AuthFieldProps = Omit<TextFieldProps, 'label'> & { label?: string };
@@ -60,6 +61,7 @@ export function CodeField(props: AuthFieldProps): ReactElement {
       autoComplete="one-time-code"
       autoCapitalize="characters"
       autoCorrect={false}
+      maxFontSizeMultiplier={LIMITED_FONT_SCALE}
       className="font-semibold tracking-[1px]"
       {...props}
     />

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
+import { twMerge } from 'tailwind-merge';
+
+import { EDGE_CLASSES } from './year/bandEdges';
 
 import { ENTRY_STYLES } from '~/constants/entryStyles';
 import { TINT_CLASSES } from '~/constants/theme';
@@ -12,6 +15,8 @@ interface BandShapeProps {
   week: DayRange;
   /** The vertical position, margins and corner radius. */
   style: ViewStyle;
+  /** Draws the edge that identifies the kind without colour. */
+  hasEdge?: boolean;
 }
 
 /** Positions a view across the columns of `range`, in a parent that is one week wide. */
@@ -23,10 +28,10 @@ export function getColumnStyle(range: DayRange, week: DayRange): ViewStyle {
   };
 }
 
-export function BandShape({ band, week, style }: BandShapeProps): ReactElement {
+export function BandShape({ band, week, style, hasEdge }: BandShapeProps): ReactElement {
   const className =
     band.kind === 'unlogged'
-      ? 'border border-dashed border-warning/60'
-      : TINT_CLASSES[ENTRY_STYLES[band.kind].tone];
+      ? EDGE_CLASSES.unlogged
+      : twMerge(TINT_CLASSES[ENTRY_STYLES[band.kind].tone], hasEdge && EDGE_CLASSES[band.kind]);
   return <View className={className} style={[getColumnStyle(band, week), style]} />;
 }

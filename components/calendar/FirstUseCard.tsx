@@ -17,15 +17,15 @@ export function FirstUseCard(): ReactElement {
         <Button
           isCompact
           className="grow"
-          label={t('calendar.add.trip')}
-          onPress={() => router.push('/trips/add')}
+          label={t('calendar.add.rota')}
+          onPress={() => router.push('/rota/plan')}
         />
         <Button
           isCompact
           variant="outlined"
           className="grow bg-background"
-          label={t('calendar.add.rota')}
-          onPress={() => router.push('/rota/plan')}
+          label={t('calendar.add.trip')}
+          onPress={() => router.push('/trips/add')}
         />
       </View>
     </Card>

@@ -35,7 +35,7 @@ export function Field({
             variant="label"
             color="negative"
             maxFontSizeMultiplier={maxErrorFontScale}
-            className="flex-1 font-medium">
+            className="min-w-0 flex-1 font-medium">
             {error}
           </Text>
         </View>

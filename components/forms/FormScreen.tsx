@@ -6,13 +6,13 @@ import { DiscardGuard } from './DiscardGuard';
 import { Field } from './Field';
 import { KeyboardLayout } from './KeyboardLayout';
 
-import { Banner, Button, Figure, type FigureProps, ScreenHeader } from '~/components/ui';
+import { Banner, Button, FigureRow, type FigureProps, ScreenHeader } from '~/components/ui';
 import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import type { Editor } from '~/hooks/forms/useEditor';
 import { useValueUntilSave } from '~/hooks/forms/useValueUntilSave';
 import { t } from '~/locales';
 
-/** Below this window height the keyboard leaves no room for both the results and a field. */
+/** Below this window height the results give their room to the keyboard or to an error. */
 const MIN_HEIGHT_FOR_RESULTS = 700;
 
 interface FormScreenProps extends PropsWithChildren {
@@ -45,21 +45,15 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { height } = useWindowDimensions();
-  const hasRoomForResults = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_RESULTS;
   const isBusy = editor.status === 'saving' || editor.status === 'saved';
   const error = editor.status === 'failed' ? t('common.saveFailed') : footerError;
+  const hasRoomForResults = height >= MIN_HEIGHT_FOR_RESULTS || !(isKeyboardVisible || error);
   // React skips unchanged elements, so the steps of a save do not render the fields again.
   const fields = useValueUntilSave(children, editor);
 
   const footer = (
     <>
-      {hasRoomForResults && results.length > 0 && (
-        <View className="flex-row items-end gap-4">
-          {results.map((result, index) => (
-            <Figure key={index} {...result} isTrailing={index > 0} />
-          ))}
-        </View>
-      )}
+      {hasRoomForResults && results.length > 0 && <FigureRow figures={results} />}
       {!!error && <Field error={error} maxErrorFontScale={LIMITED_FONT_SCALE} />}
       <Button
         label={saveLabel}

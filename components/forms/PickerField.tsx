@@ -83,15 +83,20 @@ function PickerField({
               color="muted"
             />
           </View>
-          <Text variant="heading">{text}</Text>
+          <Text variant="heading" maxFontSizeMultiplier={1.6}>
+            {text}
+          </Text>
         </Touchable>
       </Field>
       {isOpen && presentation === 'dialog' && picker}
       {isOpen && presentation === 'inline' && (
         // Not a Sheet: its drag gesture activates before the picker's wheels can scroll.
-        <Dialog isWide title={label} onDismiss={closePicker}>
-          <View className="my-2 items-center">{picker}</View>
-          <Button label={t('common.done')} onPress={closePicker} />
+        <Dialog
+          isWide
+          title={label}
+          actions={<Button label={t('common.done')} onPress={closePicker} />}
+          onDismiss={closePicker}>
+          <View className="mt-2 items-center">{picker}</View>
         </Dialog>
       )}
     </>

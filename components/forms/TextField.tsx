@@ -6,6 +6,7 @@ import { Field, type FieldProps } from './Field';
 
 import { Icon, type IconName } from '~/components/ui';
 import { useColors } from '~/hooks/useColors';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, 'onChange' | 'onFocus' | 'onBlur'> {
@@ -29,16 +30,18 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
       <View
         className={twMerge(
           'flex-row items-center gap-2.5 rounded-xl border border-border pl-3.5 pr-1',
-          isFocused && 'border-accent',
+          // The accent is too close to the error colour.
+          isFocused && 'border-text',
           !!error && 'border-negative'
         )}>
-        {icon && <Icon name={icon} size={20} color="muted" />}
+        {icon && !hasLargeText && <Icon name={icon} size={20} color="muted" />}
         <TextInput
           ref={inputRef}
           aria-label={label}
@@ -54,8 +57,8 @@ export function TextField({
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           className={twMerge(
-            'min-w-0 flex-1 py-3 pl-0 pr-2 font-normal text-[16px] text-text outline-none',
-            inputProps.multiline ? 'max-h-40 min-h-[88px]' : 'min-h-[50px]',
+            'min-w-0 flex-1 pl-0 pr-2 font-normal text-[16px] text-text outline-none',
+            inputProps.multiline ? 'my-3 max-h-40 min-h-[76px] py-0' : 'min-h-[50px] py-3',
             className
           )}
           {...inputProps}

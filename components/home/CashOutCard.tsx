@@ -23,6 +23,8 @@ export function CashOutCard({ safe }: { safe: SafeCashOut }): ReactElement {
       action={
         <Button
           isCompact
+          variant={safe.amount > 0 ? 'filled' : 'tinted'}
+          className={safe.amount > 0 ? undefined : 'bg-background'}
           label={t('home.cashOut.action')}
           onPress={() => router.push('/cash-outs/add')}
         />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { PayslipRow } from '~/components/payslip/PayslipRow';
 import { ListGroup, ListRow } from '~/components/ui';
+import { ENTRY_STYLES } from '~/constants/entryStyles';
 import { toIsoDate, type DayNumber } from '~/domain/dates';
 import { useLastClosedDay } from '~/hooks/payslip/useCheckStatus';
 import { useFormat } from '~/hooks/useFormat';
@@ -19,7 +20,7 @@ export function PeriodRows({ nextCloseDay }: { nextCloseDay: DayNumber }): React
   return (
     <ListGroup>
       <ListRow
-        icon="calendar-check-outline"
+        {...ENTRY_STYLES.periodClose}
         label={t('home.close.label', { date: formatWeekdayDate(nextCloseDay) })}
         caption={t('home.close.in', { count: nextCloseDay - today })}
         onPress={() => router.navigate(`/ledger?balance=both&period=${toIsoDate(nextCloseDay)}`)}

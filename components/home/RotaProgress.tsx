@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { twMerge } from 'tailwind-merge';
 
 import { Text } from '~/components/ui';
-import type { Tone } from '~/constants/theme';
+import { LIMITED_FONT_SCALE, type Tone } from '~/constants/theme';
 import { getDayCount, type DayNumber, type DayRange } from '~/domain/dates';
 import type { DayType } from '~/domain/ledger';
 import type { RotaPhase } from '~/domain/rotaStatus';
@@ -45,10 +45,14 @@ export function RotaProgress({ phase, tone }: { phase: RotaPhase; tone: Tone }):
         )}
       </View>
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="caption" color={tone}>
+        <Text variant="caption" color={tone} maxFontSizeMultiplier={LIMITED_FONT_SCALE}>
           {formatWeekdayDate(phase.startDay)}
         </Text>
-        <Text variant="caption" color={tone} className="ml-auto">
+        <Text
+          variant="caption"
+          color={tone}
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          className="ml-auto">
           {formatWeekdayDate(phase.endDay)}
         </Text>
       </View>

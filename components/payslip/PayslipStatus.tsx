@@ -37,7 +37,12 @@ export function PayslipStatus({ closeDay }: { closeDay: DayNumber }): ReactEleme
   const { tone, icon, linkKey, linkLabelKey } = APPEARANCES[state];
   return (
     <View className="flex-row flex-wrap items-center justify-between">
-      <Tag tone={tone} icon={icon} label={t(`payslip.status.${state}`)} className="self-center" />
+      <Tag
+        tone={tone}
+        icon={icon}
+        label={t(`payslip.status.${state}`)}
+        className={tone === 'muted' ? 'self-center bg-transparent px-0' : 'self-center'}
+      />
       <Button
         variant="text"
         label={t(linkKey)}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card, Figure, Text } from '~/components/ui';
+import { Card, FigureRow, Text } from '~/components/ui';
 import type { DayNumber } from '~/domain/dates';
 import { BALANCE_KINDS } from '~/domain/ledger';
 import { usePayslipPeriod } from '~/hooks/payslip/usePayslipPeriod';
@@ -27,16 +27,12 @@ export function PeriodCard({ closeDay, caption }: PeriodCardProps): ReactElement
           {caption}
         </Text>
       </View>
-      <View className="flex-row gap-4">
-        {BALANCE_KINDS.map((balance, index) => (
-          <Figure
-            key={balance}
-            label={getBalanceLabel(balance)}
-            value={formatAmount(period[balance])}
-            isTrailing={index > 0}
-          />
-        ))}
-      </View>
+      <FigureRow
+        figures={BALANCE_KINDS.map((balance) => ({
+          label: getBalanceLabel(balance),
+          value: formatAmount(period[balance]),
+        }))}
+      />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ export function PayRows(): ReactElement {
   return (
     <ListGroup title={t('settings.groups.pay')}>
       <ListRow
-        icon="cash-multiple"
+        icon="calculator-variant"
         tone="onboard"
         label={t('settings.payRules')}
         caption={describePayRules(getPayRules(schedule, today).fields, format)}

@@ -7,6 +7,7 @@ export { Banner } from './content/Banner';
 export { Card } from './content/Card';
 export { EmptyState } from './content/EmptyState';
 export { Figure, type FigureProps } from './content/Figure';
+export { FigureRow } from './content/FigureRow';
 export { IconTile } from './content/IconTile';
 export { ListGroup } from './content/ListGroup';
 export { ListRow } from './content/ListRow';

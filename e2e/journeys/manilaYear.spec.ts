@@ -64,7 +64,7 @@ test('a year of 60/30 from Manila on two devices, with six weeks offline', async
   });
 
   await test.step('still offline, learns that the relief is five days late', async () => {
-    await tapButton(phone, 'Crew change moved');
+    await tapButton(phone, 'Crew change moved?');
     await pickDate(phone, 'New day back home', '2027-03-20');
     await tapButton(phone, 'Save new date');
     await expect(getButton(phone, '3 pending sync')).toBeVisible();

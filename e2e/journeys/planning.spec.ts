@@ -17,7 +17,7 @@ test('a rota, a delay and a payslip check made offline reach a second device', a
   await pickDate(page, 'Leave home for the first trip', '2027-01-25');
   await getButton(page, 'Save rota').tap();
 
-  await getButton(page, 'Crew change moved').tap();
+  await getButton(page, 'Crew change moved?').tap();
   await page.getByRole('radio', { name: 'Going out' }).tap();
   await getButton(page, 'One day later').tap();
   await getButton(page, 'Save new date').tap();

@@ -46,7 +46,7 @@ describe('the rota', () => {
   ])('"Crew change moved" opens %s', async (_, date, trip) => {
     await renderHomeOn(date);
 
-    await press('Crew change moved');
+    await press('Crew change moved?');
 
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });

@@ -218,7 +218,7 @@ describe('Crew change moved', () => {
   test('absorbs a two-day delay in three taps from Home', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
 
-    await press('Crew change moved');
+    await press('Crew change moved?');
     await press('One day later');
     await press('Save new date');
 
@@ -229,7 +229,7 @@ describe('Crew change moved', () => {
   test('shifts the whole rota by two days in four taps from Home', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
 
-    await press('Crew change moved');
+    await press('Crew change moved?');
     await press('One day later');
     await choose(/^My whole rota moves/);
     await press('Save new date');
@@ -316,7 +316,7 @@ describe('Crew change moved', () => {
   test('a move made offline can be undone after it has synced', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
     await setOnline(app, false);
-    await press('Crew change moved');
+    await press('Crew change moved?');
     await press('Save new date');
     await setOnline(app, true);
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-15');

@@ -113,7 +113,7 @@ test('the calendar shows the new month when the app resumes in it', async () => 
 
 test('a form dismisses the snackbar of the previous screen', async () => {
   await renderApp({ account });
-  await press('Crew change moved');
+  await press('Crew change moved?');
   await press('Save new date');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 
@@ -138,7 +138,7 @@ describe('a trip that was moved offline and edited on another device', () => {
   async function createConflict(updatedAt: string) {
     const app = await renderApp({ account });
     await act(async () => app.services.connectivity.setOnline(false));
-    await press('Crew change moved');
+    await press('Crew change moved?');
     await press('Save new date');
     const record = { ...marchTrip, note: 'Via Doha' };
     app.server.writeRecords(TEST_EMAIL, [{ recordType: 'trip', record }], updatedAt);

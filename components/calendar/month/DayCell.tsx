@@ -76,7 +76,7 @@ export const DayCell = memo(function DayCell({
           <Icon
             key={icon}
             name={icon}
-            size={marks.length > 2 ? 11 : 14}
+            size={marks.length > 2 ? 10 : 14}
             color={isSelected ? 'on-accent' : tone}
           />
         ))}

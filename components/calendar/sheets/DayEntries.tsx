@@ -99,9 +99,9 @@ export function DayEntries({
       {segment && renderSegment(segment)}
       {segment?.entry.recordType === 'trip' && (
         <ListRow
-          icon="calendar-arrow-right"
-          label={t('calendar.day.crewChange')}
-          caption={t('calendar.day.crewChangeCaption')}
+          icon="swap-horizontal"
+          label={t('editors.trip.move')}
+          caption={t('editors.trip.moveCaption')}
           onPress={() => sheet.close(() => router.push(`/trips/${segment.entry.record.id}/move`))}
         />
       )}

@@ -6,7 +6,7 @@ import { joinDetails, type ItemDescription } from '~/components/calendar/agenda/
 import { Icon, IconButton, ListRow } from '~/components/ui';
 import { getEditRoute, type EditableType } from '~/constants/routes';
 import { createDeletion } from '~/domain/recordChanges';
-import { useIsNarrow } from '~/hooks/calendar/useIsNarrow';
+import { useIsNarrow } from '~/hooks/useIsNarrow';
 import { useSaveWithUndo } from '~/hooks/useSaveWithUndo';
 import type { SheetController } from '~/hooks/useSheet';
 import { useSnackbar } from '~/hooks/useSnackbar';

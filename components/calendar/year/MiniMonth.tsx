@@ -11,14 +11,11 @@ import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { DAYS_PER_WEEK } from '~/domain/calendar/months';
 import type { MonthOverview } from '~/domain/calendar/yearOverview';
 import { isDayInRange } from '~/domain/dates';
-import { useColors } from '~/hooks/useColors';
 import { useFormat } from '~/hooks/useFormat';
 import { useToday } from '~/hooks/useToday';
 
 /** Equals the line height of the column text. */
 const ROW_HEIGHT = 16;
-/** The alpha channel of a `#RRGGBBAA` colour. */
-const OUTLINE_ALPHA = 'B3';
 
 function getRowStyle(row: number): { top: number; height: number; borderRadius: number } {
   return { top: row * ROW_HEIGHT + 1, height: ROW_HEIGHT - 2, borderRadius: 4 };
@@ -49,11 +46,6 @@ export const MiniMonth = memo(function MiniMonth({
   const isCurrent = isDayInRange(today, monthRange);
   const todayRow = isCurrent ? weeks.findIndex((week) => isDayInRange(today, week)) : -1;
   const todayWeek = weeks[todayRow];
-  // The months are too small for icons, so an outline tells days on board apart without colour.
-  const onBoardOutline = {
-    borderWidth: 0.75,
-    borderColor: `${useColors().onboard}${OUTLINE_ALPHA}`,
-  };
   const onBoardTotal = totals.find((total) => total.kind === 'onBoard');
 
   const Container = onPress ? Touchable : View;
@@ -94,7 +86,8 @@ export const MiniMonth = memo(function MiniMonth({
               key={`${band.kind}:${band.startDay}`}
               band={band}
               week={week}
-              style={{ ...getRowStyle(row), ...(band.kind === 'onBoard' && onBoardOutline) }}
+              style={getRowStyle(row)}
+              hasEdge
             />
           ))
         )}

@@ -55,7 +55,7 @@ export function YearView({ month, onChangeMonth, onOpenMonth }: YearViewProps): 
         />
       </PageControls>
       {totals.length > 0 ? (
-        <TotalTags totals={totals} />
+        <TotalTags totals={totals} hasEdges />
       ) : (
         <Text color="muted">{t('calendar.emptyYear', { year })}</Text>
       )}

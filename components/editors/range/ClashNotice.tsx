@@ -37,12 +37,7 @@ export function ClashNotice({
         {effects.map((effect) => (
           <RoomEffectRow key={effect.entry.record.id} effect={effect} />
         ))}
-        <Button
-          isCompact
-          variant="tinted"
-          label={t(`editors.clash.actions.${action}`)}
-          onPress={onMakeRoom}
-        />
+        <Button isCompact label={t(`editors.clash.actions.${action}`)} onPress={onMakeRoom} />
       </View>
     </Banner>
   );

@@ -22,7 +22,7 @@ export function RotaCalendar({ preview }: { preview: RotaPreview }): ReactElemen
         {t('planning.rota.calendar')}
       </Text>
       <View className="px-1.5">
-        <TotalTags totals={totals} />
+        <TotalTags totals={totals} hasEdges />
       </View>
       {Object.entries(monthsByYear).map(([year, overviews]) => (
         <View key={year} className="gap-1">

@@ -42,7 +42,9 @@ export function NextCloses({ label, period, startDay }: NextClosesProps): ReactE
       </View>
       <View className="flex-row flex-wrap gap-2">
         {closeDays.map((day) => (
-          <View key={day} className="grow items-center rounded-xl bg-background px-2 py-2">
+          <View
+            key={day}
+            className="min-w-[30%] grow items-center rounded-xl bg-background px-2 py-2">
             <Text variant="caption" color="muted">
               {formatWeekday(day)}
             </Text>

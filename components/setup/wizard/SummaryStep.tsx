@@ -6,7 +6,7 @@ import { StepLayout } from './StepLayout';
 
 import { Field } from '~/components/forms';
 import { PayRuleRows } from '~/components/setup/fields/PayRuleRows';
-import { Button, Card, Figure, ListGroup, ListRow, Text } from '~/components/ui';
+import { Button, Card, FigureRow, ListGroup, ListRow, Text } from '~/components/ui';
 import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { toAmount } from '~/domain/amounts';
 import { getDayInTimeZone, toDayNumber } from '~/domain/dates';
@@ -78,17 +78,12 @@ export function SummaryStep({ values, rota }: SummaryStepProps): ReactElement {
   return (
     <StepLayout step="summary" footer={footer}>
       <Card tone="accent" className="gap-1">
-        <View className="flex-row flex-wrap items-end gap-2">
-          <Figure
-            label={t('common.daysOff')}
-            value={formatAmount(toAmount(profile.openingDaysOff))}
-          />
-          <Figure
-            label={t('common.vacation')}
-            value={formatAmount(toAmount(profile.openingVacation))}
-            isTrailing
-          />
-        </View>
+        <FigureRow
+          figures={[
+            { label: t('common.daysOff'), value: formatAmount(toAmount(profile.openingDaysOff)) },
+            { label: t('common.vacation'), value: formatAmount(toAmount(profile.openingVacation)) },
+          ]}
+        />
         <Text variant="caption" color="muted">
           {profile.openingFromPayslip
             ? t('setup.summary.fromPayslip', { date: formatDate(toDayNumber(profile.openingDate)) })

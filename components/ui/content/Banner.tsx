@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconName } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 const ICONS = {
   negative: 'alert-circle',
@@ -31,6 +32,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const isAlert = tone === 'negative' || tone === 'warning';
+  const hasLargeText = useHasLargeText();
   useAnnouncement(tone === 'negative' ? (title ?? message) : undefined);
   return (
     <Card tone={tone} className="gap-2.5 p-3.5">
@@ -38,9 +40,9 @@ export function Banner({
         accessible
         role={isAlert ? 'alert' : undefined}
         aria-live="polite"
-        className="flex-row gap-2.5">
-        <Icon name={icon} size={20} color={tone} />
-        <View className="flex-1 gap-0.5">
+        className={hasLargeText ? 'gap-1' : 'flex-row gap-2.5'}>
+        <Icon name={icon} size={hasLargeText ? 28 : 20} color={tone} />
+        <View className="shrink gap-0.5">
           {!!title && (
             <Text variant="row" color={tone === 'muted' ? 'text' : tone} className="font-semibold">
               {title}

@@ -25,10 +25,10 @@ export function EmptyState({
   return (
     <View className="items-center gap-2 py-6">
       <IconTile icon={icon} tone={tone} isLarge />
-      <Text role="heading" variant="heading" className="mt-3 text-center">
+      <Text role="heading" variant="heading" className="mt-3 self-stretch text-center">
         {title}
       </Text>
-      <Text color="muted" className="text-center">
+      <Text color="muted" className="self-stretch text-center">
         {message}
       </Text>
       {!!children && <View className="mt-4 gap-3 self-stretch">{children}</View>}

@@ -13,14 +13,25 @@ export interface FigureProps {
 
 const MAX_FULL_SIZE_LENGTH = 7;
 
+export function isLongValue(value: string): boolean {
+  return value.length > MAX_FULL_SIZE_LENGTH;
+}
+
+interface FigureLayoutProps {
+  isCompact?: boolean;
+  isTrailing?: boolean;
+  className?: string;
+}
+
 /** A labelled figure that screen readers announce as one element. */
 export function Figure({
   label,
   value,
   color,
+  isCompact = isLongValue(value),
   isTrailing,
   className,
-}: FigureProps & { isTrailing?: boolean; className?: string }): ReactElement {
+}: FigureProps & FigureLayoutProps): ReactElement {
   return (
     <View
       accessible
@@ -39,7 +50,7 @@ export function Figure({
         color={color}
         // Already twice the body size. Two scaled figures do not fit side by side at 320 pt.
         maxFontSizeMultiplier={1}
-        className={value.length > MAX_FULL_SIZE_LENGTH ? 'text-[22px] leading-[36px]' : undefined}>
+        className={isCompact ? 'text-[22px] leading-[36px]' : undefined}>
         {value}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { twMerge } from 'tailwind-merge';
 
 import { Icon, type IconName } from '~/components/ui/base/Icon';
 import { TINT_CLASSES, type Tone } from '~/constants/theme';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 interface IconTileProps {
   icon: IconName;
@@ -11,7 +12,11 @@ interface IconTileProps {
   isLarge?: boolean;
 }
 
-export function IconTile({ icon, tone = 'accent', isLarge }: IconTileProps): ReactElement {
+/** A row's tile is left out when large text needs its width. */
+export function IconTile({ icon, tone = 'accent', isLarge }: IconTileProps): ReactElement | null {
+  if (useHasLargeText() && !isLarge) {
+    return null;
+  }
   return (
     <View
       className={twMerge(

@@ -6,6 +6,7 @@ import { IconTile } from './IconTile';
 import type { IconName } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
 import type { TextColor, Tone } from '~/constants/theme';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 export interface RowContentProps {
   label: string;
@@ -13,7 +14,7 @@ export interface RowContentProps {
   icon?: IconName;
   tone?: Tone;
   labelColor?: TextColor;
-  /** Truncates the label and the caption, for rows that show a user's long text. */
+  /** Truncates the label and the caption, for rows that show a user's long text. Large text doubles it. */
   maxLineCount?: number;
 }
 
@@ -25,15 +26,17 @@ export function RowContent({
   labelColor,
   maxLineCount,
 }: RowContentProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const lineCount = maxLineCount && hasLargeText ? maxLineCount * 2 : maxLineCount;
   return (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
       <View className="flex-1">
-        <Text variant="row" color={labelColor} numberOfLines={maxLineCount}>
+        <Text variant="row" color={labelColor} numberOfLines={lineCount}>
           {label}
         </Text>
         {!!caption && (
-          <Text variant="caption" color="muted" numberOfLines={maxLineCount}>
+          <Text variant="caption" color="muted" numberOfLines={lineCount}>
             {caption}
           </Text>
         )}

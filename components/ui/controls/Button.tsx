@@ -6,6 +6,7 @@ import { Icon, type IconName } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
 import { Touchable } from '~/components/ui/base/Touchable';
 import { useColors } from '~/hooks/useColors';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 
 const VARIANTS = {
   filled: { className: 'bg-accent', color: 'on-accent' },
@@ -14,6 +15,9 @@ const VARIANTS = {
   destructive: { className: 'bg-negative-tint', color: 'negative' },
   text: { className: 'min-h-11 px-2 py-2', color: 'accent' },
 } as const;
+
+/** A translucent accent is muddy in the dark scheme, so a disabled filled button is neutral. */
+const DISABLED_FILLED_VARIANT = { className: 'bg-border opacity-100', color: 'muted' } as const;
 
 interface ButtonProps extends Omit<PressableProps, 'children' | 'onPress'> {
   label: string;
@@ -35,7 +39,9 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const colors = useColors();
-  const { className: variantClassName, color } = VARIANTS[variant];
+  const hasLargeText = useHasLargeText();
+  const { className: variantClassName, color } =
+    props.disabled && variant === 'filled' ? DISABLED_FILLED_VARIANT : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -49,7 +55,7 @@ export function Button({
       )}
       {...props}>
       {isBusy && <ActivityIndicator aria-hidden size="small" color={colors[color]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={color} />}
+      {icon && !isBusy && !hasLargeText && <Icon name={icon} size={20} color={color} />}
       <Text
         variant="strong"
         color={color}

@@ -15,7 +15,7 @@ export function ChoicePills<Value>({
   onChange,
 }: ChoiceProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-1.5">
       {choices.map((choice) => {
         const isSelected = choice.value === value;
         const color = isSelected ? 'accent' : 'text';
@@ -27,7 +27,7 @@ export function ChoicePills<Value>({
             className="max-w-full py-1">
             <View
               className={twMerge(
-                'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-3 py-1',
+                'min-h-9 flex-row items-center justify-center gap-1.5 rounded-full border-[1.5px] px-2.5 py-1',
                 isSelected ? 'border-accent bg-accent-tint' : 'border-transparent bg-surface'
               )}>
               {choice.icon && <Icon name={choice.icon} size={16} color={color} />}

@@ -6,7 +6,6 @@ import { RadioButton } from './RadioButton';
 import type { ChoiceProps } from './choice';
 
 import { Text } from '~/components/ui/base/Text';
-import { LIMITED_FONT_SCALE } from '~/constants/theme';
 
 export function SegmentedControl<Value>({
   label,
@@ -32,7 +31,7 @@ export function SegmentedControl<Value>({
               <Text
                 variant="label"
                 color={isSelected ? 'text' : 'muted'}
-                maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+                maxFontSizeMultiplier={1.2}
                 className="text-center text-[14px] leading-[20px]">
                 {choice.label}
               </Text>

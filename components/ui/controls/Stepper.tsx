@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconButton } from './IconButton';
 
 import { Text } from '~/components/ui/base/Text';
+import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { useAnnouncement } from '~/hooks/useAnnouncement';
 import { useServices } from '~/hooks/useServices';
 import { t } from '~/locales';
@@ -39,7 +40,12 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
           disabled={value <= min}
           onPress={() => changeBy(-1)}
         />
-        <Text variant="heading" isTabular aria-live="polite" className="min-w-7 px-0.5 text-center">
+        <Text
+          variant="heading"
+          isTabular
+          maxFontSizeMultiplier={LIMITED_FONT_SCALE}
+          aria-live="polite"
+          className="min-w-7 px-0.5 text-center">
           {value}
         </Text>
         <IconButton

@@ -30,10 +30,16 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
       <RowContent {...content} />
       <View
         className={twMerge(
-          'h-[30px] w-[50px] justify-center rounded-full px-[3px]',
-          value ? 'items-end bg-accent' : 'items-start bg-muted'
+          'h-[30px] w-[50px] justify-center rounded-full border-[1.5px]',
+          value
+            ? 'items-end border-accent bg-accent px-[1.5px]'
+            : 'items-start border-muted bg-transparent px-[5.5px]'
         )}>
-        <View className="h-6 w-6 items-center justify-center rounded-full bg-background">
+        <View
+          className={twMerge(
+            'items-center justify-center rounded-full',
+            value ? 'h-6 w-6 bg-background' : 'h-4 w-4 bg-muted'
+          )}>
           {value && <Icon name="check" size={14} color="accent" />}
         </View>
       </View>

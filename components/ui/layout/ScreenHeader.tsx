@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { twMerge } from 'tailwind-merge';
 
 import { Icon } from '~/components/ui/base/Icon';
 import { Text } from '~/components/ui/base/Text';
@@ -20,7 +21,11 @@ export function ScreenHeader({ title, dismissal = 'back' }: ScreenHeaderProps): 
   return (
     <View className="bg-background" style={{ paddingTop: top }}>
       <View className="min-h-14 flex-row items-center px-3">
-        <View className="w-[76px] items-start">
+        <View
+          className={twMerge(
+            'flex-1 items-start',
+            dismissal === 'cancel' ? 'min-w-[88px]' : 'min-w-12'
+          )}>
           {dismissal === 'cancel' ? (
             <Touchable onPress={goBack} className="pl-3">
               <Text
@@ -42,10 +47,12 @@ export function ScreenHeader({ title, dismissal = 'back' }: ScreenHeaderProps): 
             role="heading"
             variant="strong"
             maxFontSizeMultiplier={1.15}
-            className="mr-[76px] flex-1 text-center font-bold text-[17px] leading-[22px]">
+            className="shrink text-center font-bold text-[17px] leading-[22px]">
             {title}
           </Text>
         )}
+        {/* Centres the title, and gives up its width before the title wraps. */}
+        <View className="min-w-3 flex-1" />
       </View>
     </View>
   );

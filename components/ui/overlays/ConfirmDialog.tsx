@@ -26,16 +26,19 @@ export function ConfirmDialog({
   isDestructive,
   onAnswer,
 }: ConfirmDialogProps): ReactElement {
-  return (
-    <Dialog title={title} onDismiss={() => onAnswer(false)}>
-      <Text color="muted">{message}</Text>
+  const actions = (
+    <>
       <Button
-        className="mt-4"
         variant={isDestructive ? 'destructive' : 'filled'}
         label={confirmLabel}
         onPress={() => onAnswer(true)}
       />
       <Button variant="outlined" label={cancelLabel} onPress={() => onAnswer(false)} />
+    </>
+  );
+  return (
+    <Dialog title={title} actions={actions} onDismiss={() => onAnswer(false)}>
+      <Text color="muted">{message}</Text>
     </Dialog>
   );
 }
