@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 
 import { browserDatePicker } from './standIns/browserDatePicker';
 import { createBrowserFileSharing } from './standIns/browserFileSharing';
+import { emulateFontScale } from './standIns/browserFontScale';
 import { getBrowserLocale } from './standIns/browserLocale';
 import { createMemoryNotificationScheduler } from './standIns/memoryNotificationScheduler';
 import { silentHaptics } from './standIns/silentHaptics';
@@ -30,4 +31,5 @@ const services: AppServices = {
 // Browser tests listen for this event to put the stand-ins into a state.
 window.dispatchEvent(new CustomEvent('shoredays:services', { detail: services }));
 
+emulateFontScale();
 registerRootComponent(createApp(services));

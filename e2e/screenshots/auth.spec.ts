@@ -66,6 +66,8 @@ test('account deleted on another device', async ({ page, openApp, capture }) => 
   await user.client.delete('/account');
   await expect(page.getByText('This account was deleted')).toBeVisible();
   await capture('account-deleted-elsewhere');
+  await page.getByRole('button', { name: 'Remove from this phone' }).tap();
+  await capture('account-remove-copy');
 });
 
 test('expired sign-in', async ({ page, openApp, capture }) => {
@@ -79,4 +81,24 @@ test('expired sign-in', async ({ page, openApp, capture }) => {
   });
   await expect(page.getByText('Please sign in again')).toBeVisible();
   await capture('sign-in-expired');
+});
+
+test('sign in offline', async ({ page, openApp, capture }) => {
+  const user = await openApp({ isSignedIn: false });
+  await setOffline(page, true);
+  await signIn(page, user.email);
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('sign-in-offline');
+});
+
+test('sign in while the server is slow', async ({ page, openApp, capture }) => {
+  const user = await openApp({ isSignedIn: false });
+  await page.route('**/auth/login', () => {});
+  await signIn(page, user.email);
+  await capture('sign-in-busy');
+});
+
+test('password reset request', async ({ openApp, capture }) => {
+  await openApp({ isSignedIn: false, url: '/auth/reset' });
+  await capture('reset-address');
 });

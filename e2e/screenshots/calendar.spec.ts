@@ -134,3 +134,15 @@ test('event in another time zone', async ({ page, openApp, capture }) => {
   await expect(page.getByText('Deleted on another device')).toBeVisible();
   await capture('event-deleted-elsewhere');
 });
+
+test('year with every kind of day', async ({ page, openApp, capture }) => {
+  await openApp({ account: buildCrowdedAccount(), url: '/calendar', now: '2027-05-12T12:00:00Z' });
+  await tapButton(page, 'Show the year');
+  await capture('calendar-year-crowded');
+});
+
+test('year without entries', async ({ page, openApp, capture }) => {
+  await openApp({ url: '/calendar' });
+  await tapButton(page, 'Show the year');
+  await capture('calendar-year-empty');
+});

@@ -1,7 +1,13 @@
 import { pickDate } from '~/e2e/support/device';
 import { expect, test } from '~/e2e/support/fixtures';
 import { buildSampleAccount } from '~/e2e/support/sampleAccount';
-import { buildAccount, buildAdjustment, buildLeave, buildTrip } from '~/tests/support/builders';
+import {
+  buildAccount,
+  buildAdjustment,
+  buildCashOut,
+  buildLeave,
+  buildTrip,
+} from '~/tests/support/builders';
 
 const LONG_NOTE = 'Helicopter from Dyce delayed by fog, so we waited at the hotel. '
   .repeat(8)
@@ -15,6 +21,7 @@ const ADD_SCREENS = {
   'activity-add': '/activities/add',
   'activity-clash': '/activities/add?startDate=2027-05-10&endDate=2027-05-12',
   'cash-out-add': '/cash-outs/add',
+  'adjustment-add': '/adjustments/add',
 };
 
 for (const [name, url] of Object.entries(ADD_SCREENS)) {
@@ -102,4 +109,37 @@ test('adjustment-save-failed', async ({ page, openApp, capture }) => {
   await page.getByRole('button', { name: 'Save adjustment' }).tap();
   await expect(page.getByText(/^Couldn’t save/)).toBeVisible();
   await capture('adjustment-save-failed');
+});
+
+test('trip-saving', async ({ page, openApp, capture }) => {
+  await openApp({
+    url: '/trips/add',
+    prepare: (services) => (window.storageUnderTest = services.storage),
+  });
+  await page.evaluate(() => (window.storageUnderTest.multiSet = () => new Promise(() => {})));
+  await page.getByRole('button', { name: 'Save trip' }).tap();
+  await expect(page.getByRole('button', { name: 'Save trip' })).toHaveAttribute(
+    'aria-busy',
+    'true'
+  );
+  await capture('trip-saving');
+});
+
+test('date-picker', async ({ page, openApp, capture }) => {
+  await openApp({ url: '/trips/add' });
+  await page.getByRole('button', { name: 'Leave home, ' }).tap();
+  await capture('date-picker');
+});
+
+test('activity-edit', async ({ openApp, capture }) => {
+  const account = buildSampleAccount();
+  await openApp({ account, url: `/activities/${account.activities[0].id}/edit` });
+  await capture('activity-edit');
+});
+
+test('cash-out-edit', async ({ openApp, capture }) => {
+  const cashOut = buildCashOut({ days: '2.5' });
+  const account = { ...buildSampleAccount(), cashOuts: [cashOut] };
+  await openApp({ account, url: `/cash-outs/${cashOut.id}/edit` });
+  await capture('cash-out-edit');
 });

@@ -168,10 +168,19 @@ test('pay rule change', async ({ page, openApp, capture }) => {
 });
 
 test('pay rule editor', async ({ page, openApp, capture }) => {
-  await openApp({ account: buildAccountWithHistory(), url: '/settings/pay-rules' });
+  const account = buildAccountWithHistory();
+  const user = await openApp({ account, url: '/settings/pay-rules' });
   await tapButton(page, /^From 1 Jul/);
   await expect(page.getByRole('heading', { name: 'Edit pay rules' })).toBeVisible();
   await capture('pay-rules-edit', { isFullLength: true });
+
+  await user.pushRecords({
+    payRuleChanges: [
+      { ...account.payRuleChanges[1], deleted: true, updatedAt: '2027-03-10T12:00:00.000Z' },
+    ],
+  });
+  await expect(page.getByText('Deleted on another device')).toBeVisible();
+  await capture('pay-rules-deleted-elsewhere');
 });
 
 test('opening balances settings', async ({ page, openApp, capture }) => {

@@ -1,4 +1,4 @@
-import { signIn } from '~/e2e/support/device';
+import { prepareServices, signIn } from '~/e2e/support/device';
 import { expect, test } from '~/e2e/support/fixtures';
 
 test('first sync', async ({ page, openApp, capture }) => {
@@ -43,4 +43,15 @@ test('render error', async ({ page, openApp, capture, consoleProblems }) => {
   await page.addStyleTag({ content: 'body > :not(#root) { display: none !important }' });
   await capture('render-error');
   expect(consoleProblems.splice(0).join()).toContain('Picker failed');
+});
+
+test('loading', async ({ page, openApp, capture }) => {
+  await openApp();
+  await prepareServices(
+    page,
+    (services) => (services.storage.getItem = () => new Promise(() => {}))
+  );
+  await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
 });

@@ -62,4 +62,6 @@ test('refused record', async ({ page, openApp, capture }) => {
   );
   await openReview(page);
   await capture('conflict-refused');
+  await page.getByRole('button', { name: 'Discard my change' }).tap();
+  await capture('conflict-discard');
 });

@@ -52,13 +52,14 @@ async function listMails(email: string) {
   return texts.filter((text) => text.includes(email)).map((text) => JSON.parse(text));
 }
 
-/** Waits for the newest mail to `email` whose subject matches, and returns its code and link. */
+/** Waits for the newest mail to `email` whose subject matches, and returns its HTML, code and link. */
 export async function waitForMail(email: string, subject: RegExp) {
   const findMail = async () =>
     (await listMails(email)).findLast((mail) => subject.test(mail.subject));
   await expect.poll(findMail).toBeDefined();
-  const { text } = await findMail();
+  const { text, html } = await findMail();
   return {
+    html,
     code: text.match(/[0-9A-Z]{4}-[0-9A-Z]{4}-[0-9A-Z]{4}/)[0],
     link: text.match(/http\S+/)[0],
   };

@@ -1,15 +1,17 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+import { writeCollage } from './collage';
+import { listLayoutProblems } from './layoutChecks';
 import { setTextScale } from './textScale';
 
 export interface CaptureOptions {
-  /** Adds a tall view of a screen that scrolls. */
+  /** Adds tall views of a screen that scrolls. */
   isFullLength?: boolean;
 }
 
 const OUTPUT_DIRECTORY = 'screenshots';
-const ANIMATION_DURATION_MS = 450;
+export const ANIMATION_DURATION_MS = 450;
 const RELAYOUT_DURATION_MS = 200;
 
 /** These rules concern elements that exist only in the browser preview. */
@@ -29,23 +31,35 @@ const VARIANTS = [
   { width: 320, height: 568, colorScheme: 'light', textScale: 2 },
   { width: 430, height: 932, colorScheme: 'light', textScale: 1 },
 ] as const;
-const FULL_LENGTH_VARIANT = { ...DEFAULT_VARIANT, height: 1400 };
+const FULL_LENGTH_VARIANTS = [
+  { ...DEFAULT_VARIANT, height: 1400 },
+  { width: 320, height: 1400, colorScheme: 'light', textScale: 2 },
+] as const;
+
+const CONTACT_SHEET_CSS = `
+  body { display: flex; flex-flow: column wrap; align-items: start; gap: 10px; height: 1146px;
+    padding: 10px; background: #889 }
+  img { max-height: 1146px }`;
 
 type Variant = Omit<(typeof VARIANTS)[number], 'height'> & { height: number };
+
+/** An open sheet finds its position again only when its height changes, not the window's. */
+async function repositionSheet(page: Page) {
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  const style = await page.addStyleTag({
+    content: '[aria-modal="true"] [role="heading"] { padding-top: 48px }',
+  });
+  await page.waitForTimeout(RELAYOUT_DURATION_MS);
+  await style.evaluate((element: Element) => element.remove());
+}
 
 async function applyVariant(page: Page, { width, height, colorScheme, textScale }: Variant) {
   await page.setViewportSize({ width, height });
   await page.emulateMedia({ colorScheme });
-  if (await page.locator('[aria-modal="true"]').count()) {
-    // An open sheet finds its position again only when its content's height changes.
-    await setTextScale(page, 0.5);
-    await page.waitForTimeout(RELAYOUT_DURATION_MS);
-    // The height of a searchable sheet follows the window, not the text.
-    await page.setViewportSize({ width, height: height - 1 });
-    await page.waitForTimeout(RELAYOUT_DURATION_MS);
-    await page.setViewportSize({ width, height });
-  }
   await setTextScale(page, textScale);
+  if (await page.locator('[aria-modal="true"]').count()) {
+    await repositionSheet(page);
+  }
   await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
@@ -61,24 +75,7 @@ async function listSeriousViolations(page: Page) {
     );
 }
 
-async function writeContactSheet(page: Page, name: string, images: Buffer[]) {
-  const context = await page
-    .context()
-    .browser()!
-    .newContext({ viewport: { width: 100, height: 100 } });
-  const sheet = await context.newPage();
-  const tags = images.map(
-    (image) => `<img src="data:image/png;base64,${image.toString('base64')}">`
-  );
-  await sheet.setContent(
-    `<body style="margin:0;padding:10px;gap:10px;background:#889;width:max-content;height:1146px;display:flex;flex-flow:column wrap;align-items:start">
-     <style>img{max-height:1146px}</style>${tags.join('')}`
-  );
-  await sheet.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.png`, fullPage: true });
-  await context.close();
-}
-
-/** Saves the page in each size, colour scheme and text scale, and checks its accessibility. */
+/** Saves the page in each size, colour scheme and text scale, and checks its layout and accessibility. */
 export async function captureScreen(
   page: Page,
   name: string,
@@ -86,16 +83,22 @@ export async function captureScreen(
 ) {
   const images: Buffer[] = [];
   const violations: string[] = [];
-  for (const variant of isFullLength ? [...VARIANTS, FULL_LENGTH_VARIANT] : VARIANTS) {
+  for (const variant of isFullLength ? [...VARIANTS, ...FULL_LENGTH_VARIANTS] : VARIANTS) {
     await applyVariant(page, variant);
     const { width, height, colorScheme, textScale } = variant;
     const fileName = `${width}x${height}-${colorScheme}${textScale > 1 ? '-large-text' : ''}.png`;
     images.push(await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${fileName}` }));
+    violations.push(
+      ...(await listLayoutProblems(page)).map((problem) => `${fileName}: ${problem}`)
+    );
     if (height === DEFAULT_VARIANT.height) {
       violations.push(...(await listSeriousViolations(page)));
     }
   }
   await applyVariant(page, DEFAULT_VARIANT);
-  await writeContactSheet(page, name, images);
-  expect.soft(violations, `accessibility of ${name}`).toEqual([]);
+  await writeCollage(page, images, {
+    path: `${OUTPUT_DIRECTORY}/${name}.png`,
+    css: CONTACT_SHEET_CSS,
+  });
+  expect.soft(violations, `layout and accessibility of ${name}`).toEqual([]);
 }

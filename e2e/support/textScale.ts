@@ -2,6 +2,14 @@ import type { Page } from '@playwright/test';
 
 /** Imitates the phone's text size setting, which react-native-web does not implement. */
 export async function setTextScale(page: Page, textScale: number) {
+  await page.evaluate(async (scale) => {
+    document.documentElement.dataset.fontScale = String(scale);
+    visualViewport!.dispatchEvent(new Event('resize'));
+    // React renders the layouts that depend on the scale before the second frame.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
+  }, textScale);
+
   await page.evaluate((scale) => {
     // The scaling props never reach the DOM, so they are read from the nearest React ancestors.
     function getScaleLimit(element: Element) {
