@@ -38,6 +38,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker retains memory after each screen test file, so it is replaced past this size.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createNodeProject('unit', ['domain', 'services', 'dev']),
     createNodeProject('contract', ['contract']),
