@@ -34,7 +34,7 @@ export function CashOutRiskNotice({
         ...figures,
         balance: t('common.daysOff'),
       })}>
-      <View className="rounded-xl bg-background px-2.5">
+      <View className="-mb-2.5 border-t border-text/10">
         <SwitchRow
           label={t('editors.cashOut.acknowledge')}
           value={isAcknowledged}

@@ -39,7 +39,7 @@ export function SafeCashOutCard({ safe, day, action, caveat }: SafeCashOutCardPr
           accessible
           role="group"
           aria-label={`${title}: ${amount} ${unit}`}
-          className="shrink gap-0.5">
+          className="min-w-[52%] flex-1 gap-0.5">
           <Text variant="label" color="muted">
             {title}
           </Text>

@@ -58,7 +58,7 @@ export function TextField({
           onBlur={() => setIsFocused(false)}
           className={twMerge(
             'min-w-0 flex-1 pl-0 pr-2 font-normal text-[16px] text-text outline-none',
-            inputProps.multiline ? 'my-3 max-h-40 min-h-[76px] py-0' : 'min-h-[50px] py-3',
+            inputProps.multiline ? 'my-3 max-h-40 min-h-20 py-0' : 'min-h-[50px] py-3',
             className
           )}
           {...inputProps}

@@ -9,6 +9,7 @@ import { LIMITED_FONT_SCALE } from '~/constants/theme';
 import { isDisplayedNegative } from '~/domain/amounts';
 import type { LedgerRow } from '~/domain/ledger';
 import { useFormat } from '~/hooks/useFormat';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { t } from '~/locales';
 import { getBalanceLabel } from '~/locales/entryText';
 import { getRowReason, getRowWorkings } from '~/locales/ledgerText';
@@ -22,6 +23,7 @@ interface ChangeRowProps {
 export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
   const router = useRouter();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const isOpening = row.sourceType === 'opening';
   const text = {
     reason: getRowReason(row),
@@ -56,7 +58,10 @@ export function ChangeRow({ row, namesBalance }: ChangeRowProps): ReactElement {
           </Text>
         </View>
         <View className="flex-row flex-wrap items-start gap-x-2">
-          <Text variant="caption" color="muted" className="min-w-[50%] flex-1">
+          <Text
+            variant="caption"
+            color="muted"
+            className={hasLargeText ? 'w-full' : 'min-w-[50%] flex-1'}>
             {text.workings}
           </Text>
           <View className="ml-auto flex-row items-center gap-1">

@@ -3,10 +3,12 @@ import type { DatePicker } from '~/services/interaction/datePicker';
 const INPUT_STYLE = {
   boxSizing: 'border-box',
   width: '100%',
-  padding: 16,
+  padding: '16px 8px',
+  border: 0,
   borderRadius: 12,
   background: 'rgb(var(--color-surface))',
   color: 'rgb(var(--color-text))',
+  colorScheme: 'light dark',
   font: '18px Inter_500Medium',
 } as const;
 

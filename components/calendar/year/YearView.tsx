@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -8,7 +9,7 @@ import { MiniMonth } from './MiniMonth';
 import { PageControls } from '~/components/calendar/PageControls';
 import { ToolbarButton } from '~/components/calendar/ToolbarButton';
 import { TotalTags } from '~/components/calendar/TotalTags';
-import { Text } from '~/components/ui';
+import { Banner, Button } from '~/components/ui';
 import {
   getMonthOfDay,
   getYearOfMonth,
@@ -30,6 +31,7 @@ interface YearViewProps {
 }
 
 export function YearView({ month, onChangeMonth, onOpenMonth }: YearViewProps): ReactElement {
+  const router = useRouter();
   const today = useToday();
   const year = getYearOfMonth(month);
   const { months, totals } = useYearOverview(year);
@@ -57,7 +59,13 @@ export function YearView({ month, onChangeMonth, onOpenMonth }: YearViewProps): 
       {totals.length > 0 ? (
         <TotalTags totals={totals} hasEdges />
       ) : (
-        <Text color="muted">{t('calendar.emptyYear', { year })}</Text>
+        <Banner tone="muted" message={t('calendar.emptyYear', { year })}>
+          <Button
+            isCompact
+            label={t('calendar.add.rota')}
+            onPress={() => router.push('/rota/plan')}
+          />
+        </Banner>
       )}
       <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
         <Animated.View style={swipe.animatedStyle}>

@@ -13,7 +13,7 @@ describe('the trip editor', () => {
     });
 
     expect(screen.getByRole('button', { name: 'Leave home, Sat 20 Mar' })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: '23, as last time' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: '23, as before' })).toBeChecked();
     expect(screen.getByRole('img', { name: /21 days on board/ })).toBeOnTheScreen();
   });
 
