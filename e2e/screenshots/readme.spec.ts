@@ -16,7 +16,7 @@ const CSS = `
   img { padding: 12px 0; border-radius: 36px; background: #fff }
   img:nth-of-type(n + ${SCREENS.length + 1}) { background: #121317 }`;
 
-test.use({ viewport: { width: 400, height: 820 }, deviceScaleFactor: 1.25 });
+test.use({ viewport: { width: 400, height: 850 }, deviceScaleFactor: 1.1 });
 
 test('README image', async ({ page, openApp }) => {
   await openApp({ account: buildSampleAccount() });
