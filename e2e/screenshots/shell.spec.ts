@@ -49,7 +49,7 @@ test('loading', async ({ page, openApp, capture }) => {
   await openApp();
   await prepareServices(
     page,
-    (services) => (services.storage.getItem = () => new Promise(() => {}))
+    (services) => (services.tokenStore.load = () => new Promise(() => {}))
   );
   await page.reload();
   await expect(page.getByRole('progressbar')).toBeVisible();

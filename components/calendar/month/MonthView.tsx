@@ -18,11 +18,11 @@ import { getMonthOfDay, MAX_MONTH, MIN_MONTH, type MonthNumber } from '~/domain/
 import type { DayNumber } from '~/domain/dates';
 import { useMonthGrid } from '~/hooks/calendar/useCalendarData';
 import { useDaySelection } from '~/hooks/calendar/useDaySelection';
-import { useIsNarrow } from '~/hooks/useIsNarrow';
 import { usePageSwipe } from '~/hooks/calendar/usePageSwipe';
 import { useRangeDrag } from '~/hooks/calendar/useRangeDrag';
 import { useAndroidBack } from '~/hooks/setup/useAndroidBack';
 import { useFormat } from '~/hooks/useFormat';
+import { useIsNarrow } from '~/hooks/useIsNarrow';
 import { useSheet } from '~/hooks/useSheet';
 import { useToday } from '~/hooks/useToday';
 import { t } from '~/locales';
