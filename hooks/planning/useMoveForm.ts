@@ -1,7 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { useMemo, useState } from 'react';
 
-
 import { type DayNumber, toDayNumber } from '~/domain/dates';
 import {
   type CrewChangeMove,

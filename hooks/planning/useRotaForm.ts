@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMemo, useState } from 'react';
 import { type Control, useForm, useWatch } from 'react-hook-form';
 
-
 import { toDayNumber } from '~/domain/dates';
 import {
   hasRotaEntriesFrom,
