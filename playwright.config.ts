@@ -11,6 +11,9 @@ import {
 } from './e2e/support/environment';
 
 const UNLIMITED = '1000000';
+/** The options with which the preview's page requests its bundle. Others would start a second build. */
+const BUNDLE_QUERY =
+  'platform=web&dev=true&hot=false&lazy=true&transform.engine=hermes&transform.routerRoot=app&unstable_transformProfile=hermes-stable';
 
 export default defineConfig({
   timeout: 120_000,
@@ -48,7 +51,7 @@ export default defineConfig({
       command: `npx expo start --localhost --port ${PREVIEW_PORT}`,
       cwd: 'dev',
       // The bundle's address, so that tests start after the first build.
-      url: `${PREVIEW_URL}/preview.ts.bundle?platform=web&dev=true`,
+      url: `${PREVIEW_URL}/preview.ts.bundle?${BUNDLE_QUERY}`,
       timeout: 600_000,
       reuseExistingServer: !process.env.CI,
       env: {
