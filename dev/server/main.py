@@ -5,11 +5,13 @@ poetry -C server run python ../dev/server/main.py [--port 8000]
 
 import argparse
 import shutil
+import signal
 import socket
 import sys
 import tempfile
 from contextlib import suppress
 from pathlib import Path
+from types import FrameType
 
 import psutil
 import psycopg
@@ -38,6 +40,16 @@ class DevSettings(Settings):
     model_config = DOTENV_CONFIG
 
     jwt_secret: SecretStr = SecretStr("shoredays-development-only-jwt-secret")
+
+
+class DevServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        """Stop gracefully on every signal.
+
+        Ctrl-C arrives from both the terminal and `npm run dev`, and by default a second SIGINT
+        cancels the shutdown with a traceback.
+        """
+        self.should_exit = True
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -106,13 +118,16 @@ def main() -> None:
     seed_demo_account(app.state.context)
 
     print(f"API: {settings.public_url}\nDemo login: {DEMO_EMAIL} / {DEMO_PASSWORD}", flush=True)
-    uvicorn.run(
+    config = uvicorn.Config(
         app,
         host=arguments.host,
         port=arguments.port,
         log_level="warning",
         timeout_graceful_shutdown=2,
     )
+    # uvicorn restores this handler when it stops, so a late SIGINT cannot interrupt the exit.
+    signal.signal(signal.SIGINT, signal.SIG_IGN)
+    DevServer(config).run()
 
 
 if __name__ == "__main__":
