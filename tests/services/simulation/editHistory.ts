@@ -51,5 +51,3 @@ export function createEditHistory() {
       }),
   };
 }
-
-export type EditHistory = ReturnType<typeof createEditHistory>;
