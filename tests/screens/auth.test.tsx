@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { openTab, press, settle, typeText } from '~/tests/support/actions';
+import { openTab, pressButton, advanceTimers, typeText } from '~/tests/support/actions';
 import { setAppState } from '~/tests/support/appState';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
@@ -12,13 +12,13 @@ const accountWithTrip = () => buildAccount({ trips: [buildTrip({ endDate: '2027-
 async function signIn(email = TEST_EMAIL, password = TEST_PASSWORD) {
   await typeText('E-mail', email);
   await typeText('Password', password);
-  await press('Sign in');
+  await pressButton('Sign in');
 }
 
 async function requestCode(entryButton: string) {
   await typeText('E-mail', TEST_EMAIL);
-  await press(entryButton);
-  await press('Send code');
+  await pressButton(entryButton);
+  await pressButton('Send code');
 }
 
 describe('Sign-in', () => {
@@ -65,9 +65,9 @@ describe('Sign-in', () => {
     const { services } = await renderApp({ isSignedIn: false, account: accountWithTrip() });
     services.link.setFault((route) => (route.includes('/sync') ? 'lostRequest' : null));
     await signIn();
-    await settle(3000);
+    await advanceTimers(3000);
     services.link.setFault(null);
-    await press('Try again');
+    await pressButton('Try again');
     expect(screen.getByRole('button', { name: 'Days off: 5.00' })).toBeOnTheScreen();
   });
 });
@@ -81,8 +81,8 @@ describe('After an expired sign-in', () => {
 
   test('the entries can be removed without signing in', async () => {
     const { services } = await renderExpiredSignIn();
-    await press('Remove my entries from this phone');
-    await press('Remove');
+    await pressButton('Remove my entries from this phone');
+    await pressButton('Remove');
     expect([...services.storage.items.keys()]).toEqual([]);
   });
 
@@ -91,7 +91,7 @@ describe('After an expired sign-in', () => {
     services.link.setFault((route) => (route === 'GET /sync' ? { status: 408 } : null));
     await signIn();
     await openTab('Settings');
-    await press('Sign out');
+    await pressButton('Sign out');
     expect(screen.getByText(/hasn’t finished checking/)).toBeOnTheScreen();
   });
 });
@@ -101,7 +101,7 @@ describe('Create account', () => {
     await renderApp({ isSignedIn: false, url: '/auth/create-account' });
     await typeText('E-mail', email);
     await typeText('Password', password);
-    await press('Create account');
+    await pressButton('Create account');
   }
 
   test('a new account continues to Setup', async () => {
@@ -125,7 +125,7 @@ describe('Magic link', () => {
     const { server } = await renderApp({ isSignedIn: false });
     await requestCode('E-mail me a sign-in link');
     await typeText('Code', server.getMailedCode(TEST_EMAIL, 'magic'));
-    await press('Sign in');
+    await pressButton('Sign in');
     expect(screen).toHavePathname('/');
   });
 
@@ -133,7 +133,7 @@ describe('Magic link', () => {
     await renderApp({ isSignedIn: false });
     await requestCode('E-mail me a sign-in link');
     await typeText('Code', 'AAAA-AAAA-AAAA');
-    await press('Sign in');
+    await pressButton('Sign in');
     expect(screen.getByRole('alert')).toHaveTextContent(/code is wrong or has expired/);
   });
 
@@ -144,7 +144,7 @@ describe('Magic link', () => {
       'Code',
       'Type this code into the app to sign in. 7K2M-9XQ4-TB6D It works once, for 15 minutes.'
     );
-    await press('Sign in');
+    await pressButton('Sign in');
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter only the code/);
   });
 
@@ -161,8 +161,8 @@ describe('Magic link', () => {
     const { server } = await renderApp({ isSignedIn: false, isEmailConfirmed: false });
     await requestCode('E-mail me a sign-in link');
     await typeText('Code', server.getMailedCode(TEST_EMAIL, 'magic'));
-    await press('Sign in');
-    await press('Set a new password');
+    await pressButton('Sign in');
+    await pressButton('Set a new password');
     expect(screen).toHavePathname('/auth/reset');
   });
 });
@@ -171,7 +171,7 @@ describe('Password reset', () => {
   async function saveNewPassword(code: string) {
     await typeText('Code', code);
     await typeText('New password', NEW_PASSWORD);
-    await press('Save password');
+    await pressButton('Save password');
   }
 
   test('a signed-out user ends on Home', async () => {
@@ -193,8 +193,8 @@ describe('Password reset', () => {
   test('a signed-in user returns to Settings', async () => {
     const { server } = await renderApp();
     await openTab('Settings');
-    await press(/Change password/);
-    await press('Send code');
+    await pressButton(/Change password/);
+    await pressButton('Send code');
     await saveNewPassword(server.getMailedCode(TEST_EMAIL, 'reset'));
     expect(screen).toHavePathname('/settings');
   });
@@ -202,17 +202,17 @@ describe('Password reset', () => {
   test('a reply that arrives after the user has left closes no other screen', async () => {
     const { server, services } = await renderApp();
     await openTab('Settings');
-    await press(/Change password/);
-    await press('Send code');
+    await pressButton(/Change password/);
+    await pressButton('Send code');
     // Without a live socket the device does not learn that the reset revoked its sign-in.
     await setAppState('background');
     const releaseReplies = services.link.holdReplies('POST /auth/reset/confirm');
     await saveNewPassword(server.getMailedCode(TEST_EMAIL, 'reset'));
-    await press('Back');
-    await press('Delete account');
+    await pressButton('Back');
+    await pressButton('Delete account');
 
     await act(async () => releaseReplies());
-    await settle();
+    await advanceTimers();
 
     expect(screen).toHavePathname('/settings/delete-account');
   });
@@ -225,16 +225,16 @@ describe('Password reset', () => {
 
 test('a typed code confirms the address', async () => {
   const { server } = await renderApp({ isEmailConfirmed: false, url: '/confirm-email' });
-  await press('Send a new code');
+  await pressButton('Send a new code');
   await typeText('Code', server.getMailedCode(TEST_EMAIL, 'confirm'));
-  await press('Confirm address');
+  await pressButton('Confirm address');
   expect(screen.getByRole('heading', { name: 'Address confirmed' })).toBeOnTheScreen();
 });
 
 describe('Delete account', () => {
   async function deleteAccount() {
     await typeText('Type DELETE to confirm', 'DELETE');
-    await press('Delete my account');
+    await pressButton('Delete my account');
   }
 
   test('the button is disabled until DELETE is typed', async () => {
@@ -273,14 +273,14 @@ describe('A second device of a deleted account', () => {
 
   test('it can export its copy', async () => {
     const { services } = await renderDeletedAccount();
-    await press('Export my data');
+    await pressButton('Export my data');
     expect(JSON.parse(services.fileSharing.sharedFiles[0].content).account.trips).toHaveLength(1);
   });
 
   test('it can remove its copy', async () => {
     const { services } = await renderDeletedAccount();
-    await press('Remove from this phone');
-    await press('Remove');
+    await pressButton('Remove from this phone');
+    await pressButton('Remove');
     expect([...services.storage.items.keys()]).toEqual([]);
   });
 });

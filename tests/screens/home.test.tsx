@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { press } from '~/tests/support/actions';
+import { pressButton } from '~/tests/support/actions';
 import { buildAccount, buildActivity, buildLeave, buildTrip } from '~/tests/support/builders';
 import { NORWEGIAN_LOCALE } from '~/tests/support/locales';
 import { renderApp } from '~/tests/support/renderApp';
@@ -46,7 +46,7 @@ describe('the rota', () => {
   ])('"Crew change moved" opens %s', async (_, date, trip) => {
     await renderHomeOn(date);
 
-    await press('Crew change moved?');
+    await pressButton('Crew change moved?');
 
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });
@@ -61,7 +61,7 @@ describe('the rota', () => {
   test('an unlogged day leads to the calendar', async () => {
     await renderHomeOn('2027-05-10');
 
-    await press('Log today');
+    await pressButton('Log today');
 
     expect(screen).toHavePathname('/calendar');
   });
@@ -94,7 +94,7 @@ describe('the balances', () => {
   test('a card opens the ledger of its balance', async () => {
     await renderHomeOn('2027-03-10');
 
-    await press('Vacation: 6.00');
+    await pressButton('Vacation: 6.00');
 
     expect(screen.getByRole('radio', { name: 'Vacation' })).toBeChecked();
   });
@@ -147,7 +147,7 @@ describe.each([
   ])('"%s" opens %s', async (name, expectedPathname) => {
     await renderApp({ account: testAccount });
 
-    await press(name);
+    await pressButton(name);
 
     expect(screen).toHavePathname(expectedPathname);
   });

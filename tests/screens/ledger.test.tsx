@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { choose, openTab, press, typeText } from '~/tests/support/actions';
+import { selectChoice, openTab, pressButton, typeText } from '~/tests/support/actions';
 import {
   buildAccount,
   buildAdjustment,
@@ -77,7 +77,7 @@ describe('rows', () => {
   ])('the row %s opens its source', async (name, expectedPathname) => {
     await renderLedger('?balance=both&period=all');
 
-    await press(name);
+    await pressButton(name);
 
     expect(screen).toHavePathname(expectedPathname);
   });
@@ -85,10 +85,10 @@ describe('rows', () => {
   test('a new adjustment appears after it is saved', async () => {
     await renderLedger('?balance=vacation');
 
-    await press('Add adjustment');
+    await pressButton('Add adjustment');
     await typeText(/^Amount/, '1,5');
     await typeText('Reason', 'Long service');
-    await press('Save adjustment');
+    await pressButton('Save adjustment');
 
     expect(listRowNames()).toContain('Long service, 10 Mar · Adjustment, +1.50, Vacation 3.58');
   });
@@ -104,7 +104,7 @@ describe('filters', () => {
   test('the vacation filter keeps the running balance', async () => {
     await renderLedger();
 
-    await choose('Vacation');
+    await selectChoice('Vacation');
 
     expect(listRowNames()).toEqual(['Period credit, 25 Mar, +2.08, Vacation 4.16, planned']);
   });
@@ -112,7 +112,7 @@ describe('filters', () => {
   test('the arrow moves to the next period', async () => {
     await renderLedger();
 
-    await press('Next period');
+    await pressButton('Next period');
 
     expect(listRowNames()).toEqual([
       'Home leave, 26–30 Mar · 5 days, −5.00, Days off 19.75, planned',
@@ -128,8 +128,8 @@ describe('filters', () => {
   test('the sheet selects a period', async () => {
     await renderLedger();
 
-    await press(/^Pay period/);
-    await choose(/26 Jan – 25 Feb/);
+    await pressButton(/^Pay period/);
+    await selectChoice(/26 Jan – 25 Feb/);
 
     expect(screen.getByRole('button', { name: 'Pay period: 26 Jan – 25 Feb' })).toBeOnTheScreen();
   });
@@ -137,8 +137,8 @@ describe('filters', () => {
   test('all periods reach back to the opening balance', async () => {
     await renderLedger();
 
-    await press(/^Pay period/);
-    await choose(/All periods/);
+    await pressButton(/^Pay period/);
+    await selectChoice(/All periods/);
 
     expect(listRowNames().at(-1)).toBe('Opening balance, 1 Feb, 4.00, Days off 4.00');
   });
@@ -146,7 +146,7 @@ describe('filters', () => {
   test('all periods add the future ones on request', async () => {
     await renderLedger('?period=all');
 
-    await press('Show 1 planned period');
+    await pressButton('Show 1 planned period');
 
     expect(screen.getByRole('button', { name: /^Home leave, 26–30 Mar/ })).toBeOnTheScreen();
   });
@@ -162,7 +162,7 @@ describe('filters', () => {
     await renderLedger('?balance=vacation&period=all');
 
     await openTab('Home');
-    await press(/^Days off: /);
+    await pressButton(/^Days off: /);
 
     expect(screen.getByRole('button', { name: 'Pay period: 26 Feb – 25 Mar' })).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Days off' })).toBeChecked();
@@ -171,7 +171,7 @@ describe('filters', () => {
   test('the shared file has the filtered rows', async () => {
     const { services } = await renderLedger('?balance=vacation');
 
-    await press('Share as a spreadsheet');
+    await pressButton('Share as a spreadsheet');
 
     expect(services.fileSharing.sharedFiles[0].content.trim().split('\r\n').slice(1)).toEqual([
       '2027-03-25,Vacation,Period credit,2.08,4.16,,,,Yes,',
@@ -218,7 +218,7 @@ describe('with nothing to list', () => {
   test('a new account is offered its first trip', async () => {
     await renderApp({ url: '/ledger' });
 
-    await press('Add trip');
+    await pressButton('Add trip');
 
     expect(screen).toHavePathname('/trips/add');
   });
@@ -226,7 +226,7 @@ describe('with nothing to list', () => {
   test('an empty period offers all periods', async () => {
     await renderApp({ account: buildAccount({ trips: [trip] }), url: '/ledger?balance=vacation' });
 
-    await press('Show all periods');
+    await pressButton('Show all periods');
 
     expect(listRowNames()).toEqual(['Opening balance, 1 Jan, 0.00, Vacation 0.00']);
   });

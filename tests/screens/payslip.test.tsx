@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { press, settle, typeText } from '~/tests/support/actions';
+import { pressButton, advanceTimers, typeText } from '~/tests/support/actions';
 import { buildAccount, buildLeave, buildPayslipCheck, buildTrip } from '~/tests/support/builders';
 import { NORWEGIAN_LOCALE } from '~/tests/support/locales';
 import { renderApp } from '~/tests/support/renderApp';
@@ -26,16 +26,16 @@ function renderAfterClose({ payslipChecks = [], ...options } = {}) {
 
 async function writeFromOtherDevice(app, recordType, record) {
   app.server.writeRecords(TEST_EMAIL, [{ recordType, record }]);
-  await settle(2000);
+  await advanceTimers(2000);
 }
 
 describe('checking a payslip', () => {
   test('takes two taps from Home', async () => {
     await renderAfterClose();
 
-    await press(/^Check your March payslip/);
+    await pressButton(/^Check your March payslip/);
     await typeText(DAYS_OFF, '4');
-    await press('Save check');
+    await pressButton('Save check');
 
     expect(screen.getByRole('button', { name: /^March payslip matches/ })).toBeOnTheScreen();
   });
@@ -65,11 +65,11 @@ describe('checking a payslip', () => {
 
   test('one tap prefills the adjustment that makes the payslip match', async () => {
     const app = await renderAfterClose();
-    await press(/^Check your March payslip/);
+    await pressButton(/^Check your March payslip/);
     await typeText(DAYS_OFF, '2.5');
 
-    await press('Adjust Days off by −1.50');
-    await press('Save adjustment');
+    await pressButton('Adjust Days off by −1.50');
+    await pressButton('Save adjustment');
 
     expect(app.getServerAccount().adjustments).toMatchObject([
       {
@@ -89,14 +89,14 @@ describe('checking a payslip', () => {
     await renderAfterClose({ url: MARCH_URL });
 
     await typeText(DAYS_OFF, text);
-    await press('Save check');
+    await pressButton('Save check');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
   test('a vacation figure clears the request for a balance', async () => {
     await renderAfterClose({ url: MARCH_URL });
-    await press('Save check');
+    await pressButton('Save check');
 
     await typeText('Vacation on your payslip', '2');
 
@@ -108,11 +108,11 @@ describe('checking a payslip', () => {
     const secondDevice = await act(() => launchSignedInDevice(app.server));
     act(() => app.services.connectivity.setOnline(false));
     await typeText(DAYS_OFF, '4');
-    await press('Save check');
+    await pressButton('Save check');
     expect(secondDevice.getAccount().payslipChecks).toEqual([]);
 
     act(() => app.services.connectivity.setOnline(true));
-    await settle(2000);
+    await advanceTimers(2000);
 
     expect(secondDevice.getAccount().payslipChecks).toMatchObject([{ daysOff: '4' }]);
   });
@@ -125,9 +125,9 @@ describe('a saved check', () => {
       url: '/ledger?period=2027-03-25',
     });
 
-    await press('Edit payslip check');
+    await pressButton('Edit payslip check');
     await typeText(DAYS_OFF, '5');
-    await press('Save check');
+    await pressButton('Save check');
 
     expect(app.getServerAccount().payslipChecks).toMatchObject([{ id: check.id, daysOff: '5' }]);
     expect(screen.getByText('Differs from your payslip')).toBeOnTheScreen();
@@ -135,10 +135,10 @@ describe('a saved check', () => {
 
   test('is deleted, and restored by Undo', async () => {
     const app = await renderAfterClose({ payslipChecks: [check], url: MARCH_URL });
-    await press('Delete check');
+    await pressButton('Delete check');
     expect(app.getServerAccount().payslipChecks).toMatchObject([{ deleted: true }]);
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(app.getServerAccount().payslipChecks).toMatchObject([{ deleted: false, daysOff: '4' }]);
   });
@@ -147,7 +147,7 @@ describe('a saved check', () => {
     const app = await renderAfterClose({ payslipChecks: [check] });
 
     await writeFromOtherDevice(app, 'trip', { ...trip, travelBackDays: 0 });
-    await press(/^March payslip differs after an edit/);
+    await pressButton(/^March payslip differs after an edit/);
 
     expect(screen.getByText(/^The trip from 26 Feb was saved after this check/)).toBeOnTheScreen();
   });
@@ -156,7 +156,7 @@ describe('a saved check', () => {
     const app = await renderAfterClose({ payslipChecks: [check], url: MARCH_URL });
     await writeFromOtherDevice(app, 'trip', { ...trip, travelBackDays: 0 });
 
-    await press('Open the trip');
+    await pressButton('Open the trip');
 
     expect(screen).toHavePathname(`/trips/${trip.id}/edit`);
   });
@@ -189,7 +189,7 @@ describe('a link to a period that cannot be checked', () => {
   test('leads from an open period to the calendar', async () => {
     await renderAfterClose({ url: '/payslips/2027-04-25' });
 
-    await press('Open calendar');
+    await pressButton('Open calendar');
 
     expect(screen).toHavePathname('/calendar');
   });

@@ -4,12 +4,12 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, Keyboard, Modal, Platform } from 'react-native';
 import ActionSheet from 'react-native-actions-sheet';
 
-import { press, settle, typeText } from '~/tests/support/actions';
+import { pressButton, advanceTimers, typeText } from '~/tests/support/actions';
 import { renderApp } from '~/tests/support/renderApp';
 
 async function followLink(url: string) {
   act(() => router.navigate(url));
-  await settle();
+  await advanceTimers();
 }
 
 describe('a sheet', () => {
@@ -38,7 +38,7 @@ describe('the discard dialog', () => {
   async function cancelEditedForm() {
     await renderApp({ url: '/adjustments/add' });
     await typeText('Reason', 'Bonus');
-    await press('Cancel');
+    await pressButton('Cancel');
   }
 
   it('closes the keyboard', async () => {
@@ -53,7 +53,7 @@ describe('the discard dialog', () => {
     await cancelEditedForm();
 
     fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
-    await settle();
+    await advanceTimers();
 
     expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
     expect(screen.getByLabelText('Reason')).toHaveDisplayValue('Bonus');
@@ -65,7 +65,7 @@ it('announces a field error where the platform has no live regions', async () =>
   await renderApp({ url: '/adjustments/add' });
   await typeText('Amount', '1');
 
-  await press('Save adjustment');
+  await pressButton('Save adjustment');
 
   const messages = announce.mock.calls.map(([message]) => message);
   expect(messages).toEqual(

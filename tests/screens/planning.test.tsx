@@ -1,6 +1,12 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { choose, pickDate, press, settle, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  advanceTimers,
+  typeText,
+} from '~/tests/support/actions';
 import {
   buildAccount,
   buildActivity,
@@ -39,18 +45,18 @@ function listDates(records) {
 
 async function setOnline(app, isOnline) {
   act(() => app.services.connectivity.setOnline(isOnline));
-  await settle(2000);
+  await advanceTimers(2000);
 }
 
 describe('Plan rota', () => {
   test('plans a year with travel days in five taps from Home', async () => {
     const app = await renderApp();
 
-    await press('Plan rota');
-    await choose('2/3');
-    await press('Increase Travel days out');
-    await press('Increase Travel days back');
-    await press('Save rota');
+    await pressButton('Plan rota');
+    await selectChoice('2/3');
+    await pressButton('Increase Travel days out');
+    await pressButton('Increase Travel days back');
+    await pressButton('Save rota');
 
     const trips = listDates(app.getServerAccount().trips);
     expect(trips).toHaveLength(11);
@@ -77,9 +83,9 @@ describe('Plan rota', () => {
   test('counts the days already served when the first day is in the past', async () => {
     await renderApp();
 
-    await press('Plan rota');
+    await pressButton('Plan rota');
     await pickDate(FIRST_DAY, '2027-03-01');
-    await press('Save rota');
+    await pressButton('Save rota');
 
     expect(screen.getByRole('button', { name: 'Days off: 10.00' })).toBeOnTheScreen();
   });
@@ -96,12 +102,12 @@ describe('Plan rota', () => {
   test('saves a custom pattern with travel taken from the days on', async () => {
     const app = await renderApp({ url: '/rota/plan' });
 
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days on', '10');
     await typeText('Days off', ' 5 ');
-    await press('Increase Travel days out');
-    await choose('My days on');
-    await press('Save rota');
+    await pressButton('Increase Travel days out');
+    await selectChoice('My days on');
+    await pressButton('Save rota');
 
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-20 2027-03-24');
   });
@@ -115,7 +121,7 @@ describe('Plan rota', () => {
   test('explains an invalid number of days', async () => {
     await renderApp({ url: '/rota/plan' });
 
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days on', '0');
 
     expect(screen.getByText('Enter from 1 to 360 days.')).toBeOnTheScreen();
@@ -124,9 +130,9 @@ describe('Plan rota', () => {
   test('disables Save when travel uses up the days off', async () => {
     await renderApp({ url: '/rota/plan' });
 
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days off', '1');
-    await press('Increase Travel days out');
+    await pressButton('Increase Travel days out');
 
     expect(screen.getByText('The travel days use up all your days off.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save rota' })).toBeDisabled();
@@ -135,7 +141,7 @@ describe('Plan rota', () => {
   test('continues the logged rota by default', async () => {
     const app = await renderApp({ account: buildRotaAccount(), url: '/rota/plan' });
 
-    await press('Save rota');
+    await pressButton('Save rota');
 
     expect(listDates(app.getServerAccount().trips).slice(2, 4)).toEqual([
       '2027-05-10 2027-05-23',
@@ -147,8 +153,8 @@ describe('Plan rota', () => {
     const app = await renderApp({ account: buildRotaAccount(), url: '/rota/plan' });
 
     await pickDate(FIRST_DAY, '2027-04-01');
-    await choose(/^Replace trips and home leave/);
-    await press('Save rota');
+    await selectChoice(/^Replace trips and home leave/);
+    await pressButton('Save rota');
 
     expect(listDates(app.getServerAccount().trips).slice(0, 3)).toEqual([
       '2027-03-01 2027-03-14',
@@ -159,11 +165,11 @@ describe('Plan rota', () => {
 
   test('undoes a synced plan in one tap', async () => {
     const app = await renderApp();
-    await press('Plan rota');
-    await press('Save rota');
+    await pressButton('Plan rota');
+    await pressButton('Save rota');
     expect(listDates(app.getServerAccount().trips)).toHaveLength(14);
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(listDates(app.getServerAccount().trips)).toEqual([]);
     expect(listDates(app.getServerAccount().leaves)).toEqual([]);
@@ -173,8 +179,8 @@ describe('Plan rota', () => {
     const app = await renderApp();
     const secondDevice = await act(() => launchSignedInDevice(app.server));
     await setOnline(app, false);
-    await press('Plan rota');
-    await press('Save rota');
+    await pressButton('Plan rota');
+    await pressButton('Save rota');
     expect(secondDevice.getTrips()).toEqual([]);
 
     await setOnline(app, true);
@@ -186,7 +192,7 @@ describe('Plan rota', () => {
     const app = await renderApp({ url: '/rota/plan' });
 
     fireEvent.press(screen.getByRole('button', { name: 'Save rota' }));
-    await press('Save rota');
+    await pressButton('Save rota');
 
     expect(listDates(app.getServerAccount().trips)).toHaveLength(14);
   });
@@ -195,7 +201,7 @@ describe('Plan rota', () => {
     const app = await renderApp({ url: '/rota/plan' });
     app.services.storage.setWritesFailing(true);
 
-    await press('Save rota');
+    await pressButton('Save rota');
 
     expect(screen.getByText(/^Couldn’t save to this phone/)).toBeOnTheScreen();
     expect(screen).toHavePathname('/rota/plan');
@@ -203,10 +209,10 @@ describe('Plan rota', () => {
 
   test('asks before discarding a changed plan', async () => {
     await renderApp();
-    await press('Plan rota');
-    await choose('4/4');
+    await pressButton('Plan rota');
+    await selectChoice('4/4');
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -218,9 +224,9 @@ describe('Crew change moved', () => {
   test('absorbs a two-day delay in three taps from Home', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
 
-    await press('Crew change moved?');
-    await press('One day later');
-    await press('Save new date');
+    await pressButton('Crew change moved?');
+    await pressButton('One day later');
+    await pressButton('Save new date');
 
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-16');
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-17 2027-04-04');
@@ -229,10 +235,10 @@ describe('Crew change moved', () => {
   test('shifts the whole rota by two days in four taps from Home', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
 
-    await press('Crew change moved?');
-    await press('One day later');
-    await choose(/^My whole rota moves/);
-    await press('Save new date');
+    await pressButton('Crew change moved?');
+    await pressButton('One day later');
+    await selectChoice(/^My whole rota moves/);
+    await pressButton('Save new date');
 
     expect(listDates(app.getServerAccount().trips)[1]).toBe('2027-04-07 2027-04-20');
   });
@@ -250,7 +256,7 @@ describe('Crew change moved', () => {
     const cashOuts = [buildCashOut({ date: '2027-04-05', days: '5' })];
     await renderApp({ account: buildRotaAccount({ cashOuts }), url });
 
-    await choose(/^My whole rota moves/);
+    await selectChoice(/^My whole rota moves/);
 
     expect(screen.getByLabelText('Effect: +1.50')).toBeOnTheScreen();
   });
@@ -268,9 +274,9 @@ describe('Crew change moved', () => {
     app.server.writeRecords(TEST_EMAIL, [
       { recordType: 'trip', record: { ...trip, endDate: '2027-03-16' } },
     ]);
-    await settle(2000);
+    await advanceTimers(2000);
 
-    await press('Save new date');
+    await pressButton('Save new date');
 
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-17');
   });
@@ -291,7 +297,7 @@ describe('Crew change moved', () => {
   test('steps from one day later straight to one day earlier', async () => {
     await renderApp({ account: buildRotaAccount(), url });
 
-    await press('One day earlier');
+    await pressButton('One day earlier');
 
     expect(screen.getByText('1 day earlier')).toBeOnTheScreen();
   });
@@ -308,7 +314,7 @@ describe('Crew change moved', () => {
     const course = buildActivity({ startDate: '2027-03-15', endDate: '2027-03-17' });
     await renderApp({ account: buildRotaAccount({ leaves: [], activities: [course] }), url });
 
-    await press('Edit that entry');
+    await pressButton('Edit that entry');
 
     expect(screen).toHavePathname(`/activities/${course.id}/edit`);
   });
@@ -316,12 +322,12 @@ describe('Crew change moved', () => {
   test('a move made offline can be undone after it has synced', async () => {
     const app = await renderApp({ account: buildRotaAccount() });
     await setOnline(app, false);
-    await press('Crew change moved?');
-    await press('Save new date');
+    await pressButton('Crew change moved?');
+    await pressButton('Save new date');
     await setOnline(app, true);
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-15');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(listDates(app.getServerAccount().trips)[0]).toBe('2027-03-01 2027-03-14');
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-15 2027-04-04');
@@ -333,7 +339,7 @@ describe('Crew change moved', () => {
     app.server.writeRecords(TEST_EMAIL, [
       { recordType: 'trip', record: { ...trip, deleted: true } },
     ]);
-    await settle(2000);
+    await advanceTimers(2000);
 
     expect(screen.getByText('This entry is gone')).toBeOnTheScreen();
   });
@@ -352,7 +358,7 @@ describe('Needs attention', () => {
     const app = await renderApp({ account: accountWithGap });
     expect(screen.getByText('21 days aren’t logged')).toBeOnTheScreen();
 
-    await press('Fill as home leave');
+    await pressButton('Fill as home leave');
 
     expect(listDates(app.getServerAccount().leaves)[0]).toBe('2027-03-15 2027-04-04');
     expect(screen.queryByText('Needs attention')).toBeNull();
@@ -362,16 +368,16 @@ describe('Needs attention', () => {
     const app = await renderApp({ account: accountWithGap });
 
     fireEvent.press(screen.getByRole('button', { name: 'Fill as home leave' }));
-    await press('Fill as home leave');
+    await pressButton('Fill as home leave');
 
     expect(listDates(app.getServerAccount().leaves)).toHaveLength(2);
   });
 
   test('undo brings the unlogged days back', async () => {
     await renderApp({ account: accountWithGap });
-    await press('Fill as home leave');
+    await pressButton('Fill as home leave');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('21 days aren’t logged')).toBeOnTheScreen();
   });
@@ -380,7 +386,7 @@ describe('Needs attention', () => {
     const app = await renderApp({ account: accountWithGap });
     app.services.storage.setWritesFailing(true);
 
-    await press('Fill as home leave');
+    await pressButton('Fill as home leave');
 
     expect(screen.getByText(/^Couldn’t save to this phone/)).toBeOnTheScreen();
   });
@@ -388,7 +394,7 @@ describe('Needs attention', () => {
   test('an overlap from sync opens its day in the calendar', async () => {
     await renderApp({ account: buildRotaAccount({ activities: [buildActivity()] }) });
 
-    await press(/^Two entries overlap/);
+    await pressButton(/^Two entries overlap/);
 
     expect(screen).toHavePathname('/calendar');
     expect(screen.getByRole('heading', { name: /Monday 22 March/ })).toBeOnTheScreen();
@@ -403,7 +409,7 @@ describe('Needs attention', () => {
   test('a plan that ends on a trip leads to Plan rota', async () => {
     await renderApp({ account: buildRotaAccount({ leaves: [leave] }) });
 
-    await press(/^No leave after your last trip/);
+    await pressButton(/^No leave after your last trip/);
 
     expect(screen).toHavePathname('/rota/plan');
   });

@@ -1,7 +1,7 @@
 import { screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { openTab, press, settle } from '~/tests/support/actions';
+import { openTab, pressButton, advanceTimers } from '~/tests/support/actions';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -20,7 +20,7 @@ describe('Today', () => {
   test('it rolls over while the app is open', async () => {
     const { services } = await renderApp({ account, now: '2027-03-10T23:59:50Z' });
     services.clock.advanceTime(15_000);
-    await settle(15_000);
+    await advanceTimers(15_000);
     expect(screen.getByRole('button', { name: 'Days off: 11.00' })).toBeOnTheScreen();
   });
 
@@ -33,7 +33,7 @@ describe('Today', () => {
         .mocked(AppState.addEventListener)
         .mock.calls.forEach(([, listener]) => listener('active'))
     );
-    await settle();
+    await advanceTimers();
     expect(screen.getByRole('button', { name: 'Days off: 13.00' })).toBeOnTheScreen();
   });
 });
@@ -42,8 +42,8 @@ describe('A tab that is not selected', () => {
   async function deleteTripFromLedger() {
     await renderApp({ account });
     await openTab('Ledger');
-    await press(/^On board, .*, planned$/);
-    await press('Delete trip');
+    await pressButton(/^On board, .*, planned$/);
+    await pressButton('Delete trip');
   }
 
   test('it does not render after a save', async () => {
@@ -60,7 +60,7 @@ describe('A tab that is not selected', () => {
 
 test('an unknown link shows the not-found screen, which leads to Home', async () => {
   await renderApp({ url: '/no-such-screen' });
-  await press('Back to Shoredays');
+  await pressButton('Back to Shoredays');
   expect(screen).toHavePathname('/');
 });
 
@@ -70,7 +70,7 @@ test('unreadable storage offers a retry that opens the records', async () => {
     prepare: ({ storage }) => storage.setReadsFailing(true),
   });
   services.storage.setReadsFailing(false);
-  await press('Try again');
+  await pressButton('Try again');
   expect(screen.getByRole('button', { name: 'Days off: 10.00' })).toBeOnTheScreen();
 });
 
@@ -88,7 +88,7 @@ describe('A render error', () => {
         };
       },
     });
-    await press(/^Leave home/);
+    await pressButton(/^Leave home/);
     // React reports the error that the boundary catches.
     jest.mocked(console.error).mockClear();
     return app;
@@ -96,13 +96,13 @@ describe('A render error', () => {
 
   test('the records can be exported', async () => {
     const { services } = await renderCrashedApp();
-    await press('Export my data');
+    await pressButton('Export my data');
     expect(JSON.parse(services.fileSharing.sharedFiles[0].content).account.trips).toHaveLength(1);
   });
 
   test('"Try again" returns to the app', async () => {
     await renderCrashedApp();
-    await press('Try again');
+    await pressButton('Try again');
     expect(screen.queryByText('Something went wrong')).not.toBeOnTheScreen();
   });
 });

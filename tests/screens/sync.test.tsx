@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
-import { press, settle, typeText } from '~/tests/support/actions';
+import { pressButton, advanceTimers, typeText } from '~/tests/support/actions';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp, type TestApp } from '~/tests/support/renderApp';
 import { TEST_EMAIL, TEST_PASSWORD } from '~/tests/support/seedSignedInDevice';
@@ -9,7 +9,7 @@ const trip = buildTrip({ note: 'Original' });
 
 async function setOnline({ services }: TestApp, isOnline: boolean) {
   await act(async () => services.connectivity.setOnline(isOnline));
-  await settle();
+  await advanceTimers();
 }
 
 async function editNoteOffline() {
@@ -19,16 +19,16 @@ async function editNoteOffline() {
   });
   await setOnline(app, false);
   await typeText('Note', 'Mine');
-  await press('Save trip');
+  await pressButton('Save trip');
   return app;
 }
 
 async function openReview(app: TestApp) {
   await setOnline(app, true);
-  await press('1 to review');
+  await pressButton('1 to review');
   // Home, below the sheet, has the same row.
   fireEvent.press(screen.getAllByRole('button', { name: /Review 1 change/ }).at(-1));
-  await settle();
+  await advanceTimers();
 }
 
 async function openLostEdit() {
@@ -57,7 +57,7 @@ describe('The sync badge', () => {
 
   test('its sheet lists an unsent change', async () => {
     await editNoteOffline();
-    await press('1 pending sync');
+    await pressButton('1 pending sync');
     expect(screen.getByRole('heading', { name: '1 change waiting to be sent' })).toBeOnTheScreen();
   });
 
@@ -72,10 +72,10 @@ describe('The sync badge', () => {
     const app = await editNoteOffline();
     app.services.link.setFault('lostRequest');
     await setOnline(app, true);
-    await settle(2000);
+    await advanceTimers(2000);
     app.services.link.setFault(null);
-    await press('1 pending sync');
-    await press('Sync now');
+    await pressButton('1 pending sync');
+    await pressButton('Sync now');
     expect(app.getServerAccount().trips[0].note).toBe('Mine');
   });
 });
@@ -90,14 +90,14 @@ describe('Conflict review', () => {
 
   test('"Keep this" keeps the other device’s version', async () => {
     const app = await openLostEdit();
-    await press('Keep this');
+    await pressButton('Keep this');
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
     expect(app.getServerAccount().trips[0].note).toBe('Theirs');
   });
 
   test('"Restore mine" sends this device’s version', async () => {
     const app = await openLostEdit();
-    await press('Restore mine');
+    await pressButton('Restore mine');
     expect(app.getServerAccount().trips[0].note).toBe('Mine');
   });
 
@@ -108,8 +108,8 @@ describe('Conflict review', () => {
 
   test('a refused edit can be discarded', async () => {
     await openRefusedEdit();
-    await press('Discard my change');
-    await press('Discard');
+    await pressButton('Discard my change');
+    await pressButton('Discard');
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
   });
 });
@@ -119,7 +119,7 @@ test('an unsent edit survives an expired sign-in', async () => {
   app.server.revokeSessions(TEST_EMAIL);
   await setOnline(app, true);
   await typeText('Password', TEST_PASSWORD);
-  await press('Sign in');
+  await pressButton('Sign in');
   expect(app.getServerAccount().trips[0].note).toBe('Mine');
 });
 
@@ -128,7 +128,7 @@ test('Undo does not overwrite a later edit from another device', async () => {
     account: buildAccount({ trips: [trip] }),
     url: `/trips/${trip.id}/edit`,
   });
-  await press('Delete trip');
+  await pressButton('Delete trip');
   await act(async () =>
     app.server.writeRecords(
       TEST_EMAIL,
@@ -136,7 +136,7 @@ test('Undo does not overwrite a later edit from another device', async () => {
       '2027-03-11T00:00:00.000Z'
     )
   );
-  await settle();
-  await press('Undo');
+  await advanceTimers();
+  await pressButton('Undo');
   expect(app.getServerAccount().trips[0].note).toBe('Theirs');
 });

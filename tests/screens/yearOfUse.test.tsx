@@ -1,6 +1,6 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { choose, pickDate, press, settle } from '~/tests/support/actions';
+import { selectChoice, pickDate, pressButton, advanceTimers } from '~/tests/support/actions';
 import { setAppState } from '~/tests/support/appState';
 import { buildAccount, buildLeave, buildTrip } from '~/tests/support/builders';
 import { NORWEGIAN_LOCALE } from '~/tests/support/locales';
@@ -29,8 +29,8 @@ describe('after a trip', () => {
   test('Home leads to the crew change that has just passed', async () => {
     const app = await renderApp({ account, now: '2027-03-19T12:00:00Z' });
 
-    await press(/^Didn’t get home on Sun,? 14 Mar/);
-    await press('Save new date');
+    await pressButton(/^Didn’t get home on Sun,? 14 Mar/);
+    await pressButton('Save new date');
 
     expect(app.getServerAccount().trips).toContainEqual(
       expect.objectContaining({ id: marchTrip.id, endDate: '2027-03-15' })
@@ -58,7 +58,7 @@ describe('with a planned rota', () => {
   test('a change to home leave suggests the days after the rota', async () => {
     await renderApp({ account, url: '/leaves/add' });
 
-    await choose('Home leave');
+    await selectChoice('Home leave');
 
     expectDates('10 May', '30 May');
   });
@@ -67,7 +67,7 @@ describe('with a planned rota', () => {
     await renderApp({ account, url: '/leaves/add' });
     await pickDate('Last day', '2027-03-17');
 
-    await choose('Home leave');
+    await selectChoice('Home leave');
 
     expectDates('15 Mar', '17 Mar');
   });
@@ -75,7 +75,7 @@ describe('with a planned rota', () => {
   test('sick days during a trip show the days off that they forgo', async () => {
     await renderApp({ account, url: '/activities/add' });
 
-    await choose('3 days');
+    await selectChoice('3 days');
 
     expect(screen.getByText(/Making room changes your days off by −3.00/)).toBeOnTheScreen();
   });
@@ -89,7 +89,7 @@ describe('with a planned rota', () => {
   test('sick days start today', async () => {
     await renderApp({ account, url: '/leaves/add' });
 
-    await press(/^Training, sick or standby/);
+    await pressButton(/^Training, sick or standby/);
 
     expectDates('10 Mar', '10 Mar');
   });
@@ -113,11 +113,11 @@ test('the calendar shows the new month when the app resumes in it', async () => 
 
 test('a form dismisses the snackbar of the previous screen', async () => {
   await renderApp({ account });
-  await press('Crew change moved?');
-  await press('Save new date');
+  await pressButton('Crew change moved?');
+  await pressButton('Save new date');
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 
-  await press('Cash out');
+  await pressButton('Cash out');
 
   expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });
@@ -138,19 +138,19 @@ describe('a trip that was moved offline and edited on another device', () => {
   async function createConflict(updatedAt: string) {
     const app = await renderApp({ account });
     await act(async () => app.services.connectivity.setOnline(false));
-    await press('Crew change moved?');
-    await press('Save new date');
+    await pressButton('Crew change moved?');
+    await pressButton('Save new date');
     const record = { ...marchTrip, note: 'Via Doha' };
     app.server.writeRecords(TEST_EMAIL, [{ recordType: 'trip', record }], updatedAt);
     await act(async () => app.services.connectivity.setOnline(true));
-    await settle();
+    await advanceTimers();
     return app;
   }
 
   test('Home leads to the review', async () => {
     await createConflict('2027-03-11T00:00:00.000Z');
 
-    await press(/^Review 1 change/);
+    await pressButton(/^Review 1 change/);
 
     expect(screen).toHavePathname('/sync/conflicts');
   });
@@ -160,9 +160,9 @@ describe('a trip that was moved offline and edited on another device', () => {
     ['earlier', '2027-03-09T00:00:00.000Z'],
   ])('the new date can be kept with a note that was written %s', async (_, updatedAt) => {
     const app = await createConflict(updatedAt);
-    await press(/^Review 1 change/);
+    await pressButton(/^Review 1 change/);
 
-    await press('Use this, with the other’s note');
+    await pressButton('Use this, with the other’s note');
 
     expect(screen.getByText('Nothing to review')).toBeOnTheScreen();
     expect(app.getServerAccount().trips).toContainEqual(

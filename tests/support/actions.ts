@@ -2,28 +2,28 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import escapeRegExp from 'lodash/escapeRegExp';
 
 /** Runs pending promises and the fake timers of the next `durationMs`, then renders. */
-export async function settle(durationMs = 300) {
+export async function advanceTimers(durationMs = 300) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function pressByRole(role: string, name: string | RegExp) {
   fireEvent.press(screen.getByRole(role, { name }));
-  await settle();
+  await advanceTimers();
 }
 
-export const press = (name: string | RegExp) => pressByRole('button', name);
-export const choose = (name: string | RegExp) => pressByRole('radio', name);
+export const pressButton = (name: string | RegExp) => pressByRole('button', name);
+export const selectChoice = (name: string | RegExp) => pressByRole('radio', name);
 export const toggleSwitch = (name: string | RegExp) => pressByRole('switch', name);
 export const openTab = (name: string) => pressByRole('tab', name);
 
 export async function typeText(label: string | RegExp, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await settle();
+  await advanceTimers();
 }
 
 /** `value` is `YYYY-MM-DD` for a date field and `hh:mm` for a time field. */
 export async function pickDate(label: string, value: string) {
-  await press(new RegExp(`^${escapeRegExp(label)}, `));
+  await pressButton(new RegExp(`^${escapeRegExp(label)}, `));
   await typeText('Picker value', value);
-  await press('Done');
+  await pressButton('Done');
 }

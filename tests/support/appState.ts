@@ -1,7 +1,7 @@
 import { act } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
 
-import { settle } from './actions';
+import { advanceTimers } from './actions';
 
 /** Sends `appState` to the listeners that are still subscribed to React Native's AppState mock. */
 export async function setAppState(appState: 'active' | 'background') {
@@ -10,5 +10,5 @@ export async function setAppState(appState: 'active' | 'background') {
     .filter(([type], index) => type === 'change' && !results[index].value.remove.mock.calls.length)
     .map(([, listener]) => listener);
   act(() => listeners.forEach((listener) => listener(appState)));
-  await settle();
+  await advanceTimers();
 }

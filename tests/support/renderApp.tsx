@@ -1,6 +1,6 @@
 import { renderRouter } from 'expo-router/testing-library';
 
-import { settle } from './actions';
+import { advanceTimers } from './actions';
 import { buildAccount, createTestId } from './builders';
 import { BRITISH_LOCALE } from './locales';
 import { seedSignedInDevice, TEST_EMAIL, TEST_PASSWORD } from './seedSignedInDevice';
@@ -52,8 +52,8 @@ export async function startApp(services: TestApp['services'], url = '/') {
     initialUrl: url,
     wrapper: ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>,
   });
-  await settle();
-  await settle();
+  await advanceTimers();
+  await advanceTimers();
 }
 
 /** Renders the whole app on stand-ins and the in-memory server. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 
-import { press, settle } from '~/tests/support/actions';
+import { pressButton, advanceTimers } from '~/tests/support/actions';
 import { buildAccount, buildEvent, buildLeave, buildTrip } from '~/tests/support/builders';
 import { AMERICAN_LOCALE } from '~/tests/support/locales';
 import { renderApp } from '~/tests/support/renderApp';
@@ -58,10 +58,10 @@ describe('month', () => {
 
   it('returns to the current month with Today', async () => {
     await renderCalendar();
-    await press('Previous month');
+    await pressButton('Previous month');
     expectHeading('February 2027');
 
-    await press('Today');
+    await pressButton('Today');
 
     expectHeading('March 2027');
   });
@@ -69,17 +69,17 @@ describe('month', () => {
   it('offers a new user to plan a rota', async () => {
     await renderCalendar();
 
-    await press('Plan rota');
+    await pressButton('Plan rota');
 
     expect(screen).toHavePathname('/rota/plan');
   });
 
   it('starts an entry added in another month on the first of that month', async () => {
     await renderCalendar();
-    await press('Next month');
-    await press('Add to calendar');
+    await pressButton('Next month');
+    await pressButton('Add to calendar');
 
-    await press('Add event');
+    await pressButton('Add event');
 
     expect(screen).toHaveSearchParams({ startDate: '2027-04-01' });
   });
@@ -89,7 +89,7 @@ describe('year', () => {
   it('totals the days of each type', async () => {
     await renderCalendar({ trips: [buildTrip({ endDate: '2027-04-09' })] });
 
-    await press('Show the year');
+    await pressButton('Show the year');
 
     expect(screen.getByText('40 on board')).toBeOnTheScreen();
     expectDay('April 2027, 9 on board');
@@ -97,10 +97,10 @@ describe('year', () => {
 
   it('opens a tapped month', async () => {
     await renderCalendar();
-    await press('Show the year');
-    await press('Next year');
+    await pressButton('Show the year');
+    await pressButton('Next year');
 
-    await press('August 2028');
+    await pressButton('August 2028');
 
     expectHeading('August 2028');
   });
@@ -140,7 +140,7 @@ describe('holidays', () => {
   it('asks a user in GB without a region to choose one', async () => {
     await renderCalendar({ profile: { regionCode: null } });
 
-    await press(/Choose your region/);
+    await pressButton(/Choose your region/);
 
     expect(screen).toHavePathname('/settings/region');
   });
@@ -179,7 +179,7 @@ describe('Day sheet', () => {
   it('shows the effect of a tapped day and the balance after it', async () => {
     await renderCalendar({ profile: { accrualRate: '1.5' }, trips: [buildTrip()] });
 
-    await press('Thursday 4 March, on board');
+    await pressButton('Thursday 4 March, on board');
 
     expect(screen.getByLabelText('Days off: 6.00')).toBeOnTheScreen();
     expect(screen.getByText('+1.50 this day')).toBeOnTheScreen();
@@ -202,10 +202,10 @@ describe('Day sheet', () => {
 
   it('opens again when the same link is followed twice', async () => {
     await renderDay('2027-06-12');
-    await press('Close');
+    await pressButton('Close');
 
     act(() => router.navigate('/calendar?date=2027-06-12'));
-    await settle();
+    await advanceTimers();
 
     expectHeading('Saturday 12 June');
   });
@@ -219,7 +219,7 @@ describe('Day sheet', () => {
   it('adds leave from the day', async () => {
     await renderDay('2027-03-16');
 
-    await press('Add leave');
+    await pressButton('Add leave');
 
     expect(screen).toHavePathnameWithParams('/leaves/add?startDate=2027-03-16');
   });
@@ -228,7 +228,7 @@ describe('Day sheet', () => {
     const leave = buildLeave();
     await renderDay('2027-03-16', { leaves: [leave] });
 
-    await press('Edit Home leave, 15–19 Mar');
+    await pressButton('Edit Home leave, 15–19 Mar');
 
     expect(screen).toHavePathname(`/leaves/${leave.id}/edit`);
   });
@@ -237,7 +237,7 @@ describe('Day sheet', () => {
     const trip = buildTrip();
     await renderDay('2027-03-04', { trips: [trip] });
 
-    await press(/Crew change moved/);
+    await pressButton(/Crew change moved/);
 
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });
@@ -245,18 +245,18 @@ describe('Day sheet', () => {
   it('deletes an entry', async () => {
     await renderDay('2027-03-04', { trips: [buildTrip()] });
 
-    await press('Delete Trip');
-    await settle();
+    await pressButton('Delete Trip');
+    await advanceTimers();
 
     expectDay('Thursday 4 March');
   });
 
   it('restores a deleted entry with Undo', async () => {
     await renderDay('2027-03-04', { trips: [buildTrip()] });
-    await press('Delete Trip');
-    await settle();
+    await pressButton('Delete Trip');
+    await advanceTimers();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expectDay('Thursday 4 March, on board');
   });
@@ -265,8 +265,8 @@ describe('Day sheet', () => {
     const { services } = await renderDay('2027-03-04', { trips: [buildTrip()] });
     services.storage.setWritesFailing(true);
 
-    await press('Delete Trip');
-    await settle();
+    await pressButton('Delete Trip');
+    await advanceTimers();
 
     expect(screen.getByText(/Couldn’t delete/)).toBeOnTheScreen();
   });
@@ -279,7 +279,7 @@ describe('Day sheet', () => {
     act(() =>
       server.writeRecords(TEST_EMAIL, [{ recordType: 'trip', record: { ...trip, deleted: true } }])
     );
-    await settle();
+    await advanceTimers();
 
     expect(screen.queryByRole('button', { name: 'Delete Trip' })).toBeNull();
   });

@@ -1,6 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 
-import { choose, pickDate, press, settle, toggleSwitch, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  advanceTimers,
+  toggleSwitch,
+  typeText,
+} from '~/tests/support/actions';
 import { buildAccount, buildEvent } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 import { TEST_EMAIL } from '~/tests/support/seedSignedInDevice';
@@ -13,14 +20,14 @@ function renderEditor(event, profile = {}, options = {}) {
 }
 
 async function saveEvent(app) {
-  await press('Save event');
-  await settle(SYNC_DELAY_MS);
+  await pressButton('Save event');
+  await advanceTimers(SYNC_DELAY_MS);
   return app.getServerAccount().events[0];
 }
 
 async function writeOnOtherDevice(app, record) {
   act(() => app.server.writeRecords(TEST_EMAIL, [{ recordType: 'event', record }]));
-  await settle();
+  await advanceTimers();
 }
 
 describe('event editor', () => {
@@ -31,7 +38,7 @@ describe('event editor', () => {
     await pickDate('Last day', '2027-03-24');
     await toggleSwitch('All day');
     await pickDate('Time', '10:30');
-    await choose('1 hour before');
+    await selectChoice('1 hour before');
     await typeText('Note', 'Bring ID');
 
     expect(await saveEvent(app)).toMatchObject({
@@ -47,10 +54,10 @@ describe('event editor', () => {
 
   it('shows a saved event on the calendar', async () => {
     await renderApp({ url: '/calendar?date=2027-03-16' });
-    await press('Add event');
+    await pressButton('Add event');
     await typeText('Title', 'Dentist');
 
-    await press('Save event');
+    await pressButton('Save event');
 
     expect(screen.getByRole('button', { name: 'Tuesday 16 March, 1 event' })).toBeOnTheScreen();
   });
@@ -58,7 +65,7 @@ describe('event editor', () => {
   it('requires a title', async () => {
     await renderApp({ url: '/events/add' });
 
-    await press('Save event');
+    await pressButton('Save event');
 
     expect(screen.getByText('Enter a title.')).toBeOnTheScreen();
   });
@@ -67,7 +74,7 @@ describe('event editor', () => {
     await renderEditor(buildEvent());
     await pickDate('Last day', '2027-03-19');
 
-    await press('Save event');
+    await pressButton('Save event');
 
     expect(screen.getByText('The last day can’t be before the first day.')).toBeOnTheScreen();
   });
@@ -126,8 +133,8 @@ describe('event editor', () => {
   it('deletes the event', async () => {
     const app = await renderEditor(buildEvent());
 
-    await press('Delete event');
-    await settle(SYNC_DELAY_MS);
+    await pressButton('Delete event');
+    await advanceTimers(SYNC_DELAY_MS);
 
     expect(app.getServerAccount().events[0].deleted).toBe(true);
   });

@@ -6,7 +6,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { describeGridDay } from '~/components/calendar/month/describeGridDay';
 import { toIsoDate } from '~/domain/dates';
 import { buildLedger } from '~/domain/ledger/buildLedger';
-import { press, settle } from '~/tests/support/actions';
+import { pressButton, advanceTimers } from '~/tests/support/actions';
 import { buildAccount, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -30,7 +30,7 @@ function getPoint(dayOfMarch) {
 
 async function fireGesture(testId, events) {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await settle();
+  await advanceTimers();
 }
 
 function dragAcrossDays(startDay, endDay, finalState = State.END) {
@@ -49,7 +49,7 @@ function swipeBy(translationX) {
 /** Sends one event of a drag that stays in progress, which `fireGestureHandler` cannot do. */
 async function sendDragEvent(handlerName, dayOfMarch) {
   act(() => getByGestureTestId('range-drag').handlers[handlerName](getPoint(dayOfMarch)));
-  await settle();
+  await advanceTimers();
 }
 
 function listSelectedDays() {
@@ -61,14 +61,14 @@ beforeEach(async () => {
   await renderApp({ account: buildAccount({ trips }), url: '/calendar' });
   const layout = { width: 7 * CELL_SIZE, height: 5 * CELL_SIZE };
   fireEvent(screen.getByTestId('month-grid'), 'layout', { nativeEvent: { layout } });
-  await settle();
+  await advanceTimers();
 });
 
 describe('long press and drag', () => {
   it('opens Add trip with the dragged days', async () => {
     await dragAcrossDays(2, 19);
 
-    await press('Add trip');
+    await pressButton('Add trip');
 
     expect(screen).toHavePathnameWithParams('/trips/add?startDate=2027-03-02&endDate=2027-03-19');
   });
@@ -76,7 +76,7 @@ describe('long press and drag', () => {
   it('opens Add leave with days that were dragged backwards', async () => {
     await dragAcrossDays(19, 2);
 
-    await press('Add leave');
+    await pressButton('Add leave');
 
     expect(screen).toHavePathnameWithParams('/leaves/add?startDate=2027-03-02&endDate=2027-03-19');
   });
@@ -90,7 +90,7 @@ describe('long press and drag', () => {
   it('clears the selection when its sheet is closed', async () => {
     await dragAcrossDays(2, 19);
 
-    await press('Close');
+    await pressButton('Close');
 
     expect(listSelectedDays()).toHaveLength(0);
   });
@@ -124,21 +124,21 @@ describe('long press and drag', () => {
 
 describe('two taps', () => {
   it('select a range across months', async () => {
-    await press('Select days');
-    await press('Saturday 20 March');
-    await press('Next month');
-    await press('Tuesday 20 April');
+    await pressButton('Select days');
+    await pressButton('Saturday 20 March');
+    await pressButton('Next month');
+    await pressButton('Tuesday 20 April');
 
-    await press('Add trip');
+    await pressButton('Add trip');
 
     expect(screen).toHavePathnameWithParams('/trips/add?startDate=2027-03-20&endDate=2027-04-20');
   });
 
   it('can be abandoned after the first tap', async () => {
-    await press('Select days');
-    await press('Saturday 20 March');
+    await pressButton('Select days');
+    await pressButton('Saturday 20 March');
 
-    await press('Stop selecting');
+    await pressButton('Stop selecting');
 
     expect(listSelectedDays()).toHaveLength(0);
   });
@@ -151,7 +151,7 @@ describe('Android’s back button', () => {
   async function pressBack() {
     const [, handleBack] = addListener.mock.lastCall;
     act(() => expect(handleBack()).toBe(true));
-    await settle();
+    await advanceTimers();
   }
 
   beforeEach(() => {
@@ -165,7 +165,7 @@ describe('Android’s back button', () => {
   });
 
   it('ends a selection', async () => {
-    await press('Select days');
+    await pressButton('Select days');
 
     await pressBack();
 
@@ -173,7 +173,7 @@ describe('Android’s back button', () => {
   });
 
   it('returns from the year to the month', async () => {
-    await press('Show the year');
+    await pressButton('Show the year');
 
     await pressBack();
 

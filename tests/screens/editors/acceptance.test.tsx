@@ -1,11 +1,11 @@
 import { screen } from 'expo-router/testing-library';
 
 import {
-  choose,
+  selectChoice,
   openTab,
   pickDate,
-  press,
-  settle,
+  pressButton,
+  advanceTimers,
   toggleSwitch,
   typeText,
 } from '~/tests/support/actions';
@@ -25,12 +25,12 @@ function buildAccountWithSafeTwo() {
 test('acceptance check 1: a 14-day trip with two travel days earns 12 days off', async () => {
   await renderApp({ now: AFTER_THE_TRIP });
 
-  await press('Add trip');
+  await pressButton('Add trip');
   await pickDate('Leave home', '2027-03-01');
-  await choose('14 days');
-  await press('Increase Travel days out');
-  await press('Increase Travel days back');
-  await press('Save trip');
+  await selectChoice('14 days');
+  await pressButton('Increase Travel days out');
+  await pressButton('Increase Travel days back');
+  await pressButton('Save trip');
 
   expect(screen.getByRole('button', { name: 'Days off: 12.00' })).toBeOnTheScreen();
 });
@@ -39,9 +39,9 @@ test('acceptance check 2: five days of home leave take 12 days off to 7', async 
   const trips = [buildTrip({ travelOutDays: 1, travelBackDays: 1 })];
   await renderApp({ account: buildAccount({ trips }), now: AFTER_THE_TRIP });
 
-  await press('Add leave');
+  await pressButton('Add leave');
   await pickDate('Last day', '2027-03-19');
-  await press('Save leave');
+  await pressButton('Save leave');
 
   expect(screen.getByRole('button', { name: 'Days off: 7.00' })).toBeOnTheScreen();
   await openTab('Ledger');
@@ -54,10 +54,10 @@ test('acceptance check 3: a period close credits 2.08 days of vacation', async (
   expect(screen.getByRole('button', { name: 'Vacation: 0.00' })).toBeOnTheScreen();
 
   app.services.clock.setTime('2027-03-26T12:00:00Z');
-  await settle(ONE_MINUTE_MS);
+  await advanceTimers(ONE_MINUTE_MS);
 
-  await press('Vacation: 2.08');
-  await press('Previous period');
+  await pressButton('Vacation: 2.08');
+  await pressButton('Previous period');
   expect(
     screen.getByRole('button', { name: /^Period credit, 25 Mar, \+2\.08, / })
   ).toBeOnTheScreen();
@@ -67,9 +67,9 @@ test('acceptance check 4: 8 days of planned leave make 2 of 10 days safe to cash
   const trips = [buildTrip({ startDate: '2027-03-01', endDate: '2027-03-10' })];
   await renderApp({ account: buildAccount({ trips }) });
 
-  await press('Add leave');
+  await pressButton('Add leave');
   await pickDate('Last day', '2027-03-18');
-  await press('Save leave');
+  await pressButton('Save leave');
 
   expect(screen.getByRole('button', { name: 'Days off: 10.00' })).toBeOnTheScreen();
   expect(screen.getByLabelText('Safe to cash out: 2 days')).toBeOnTheScreen();
@@ -78,19 +78,19 @@ test('acceptance check 4: 8 days of planned leave make 2 of 10 days safe to cash
 test('acceptance check 5: cashing out 3 days when 2 are safe needs the acknowledgement', async () => {
   await renderApp({ account: buildAccountWithSafeTwo() });
 
-  await press('Cash out');
+  await pressButton('Cash out');
   await typeText('Days to cash out', '3');
   expect(screen.getByRole('button', { name: 'Save cash-out' })).toBeDisabled();
 
   await toggleSwitch('I understand');
-  await press('Save cash-out');
+  await pressButton('Save cash-out');
   expect(screen.getByRole('button', { name: 'Days off: 7.00' })).toBeOnTheScreen();
 });
 
 test('acceptance check 6: home leave inside a trip is blocked with a clash message', async () => {
   await renderApp({ account: buildAccount({ trips: [buildTrip()] }) });
 
-  await press('Add leave');
+  await pressButton('Add leave');
   await pickDate('First day', '2027-03-10');
   await pickDate('Last day', '2027-03-10');
 
@@ -108,9 +108,9 @@ test('acceptance check 10: a trip 2 days shorter lowers later balances by twice 
   expect(screen.getByRole('button', { name: /^Home leave, .*Days off 16\.00$/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^On board, 20.*Days off 19\.00$/ })).toBeOnTheScreen();
 
-  await press(/^On board, 1–14 Mar/);
+  await pressButton(/^On board, 1–14 Mar/);
   await pickDate('Back home', '2027-03-12');
-  await press('Save trip');
+  await pressButton('Save trip');
 
   expect(screen.getByRole('button', { name: /^Home leave, .*Days off 13\.00$/ })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^On board, 20.*Days off 16\.00$/ })).toBeOnTheScreen();

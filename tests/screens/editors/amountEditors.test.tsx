@@ -1,6 +1,12 @@
 import { screen } from 'expo-router/testing-library';
 
-import { choose, pickDate, press, toggleSwitch, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  toggleSwitch,
+  typeText,
+} from '~/tests/support/actions';
 import {
   buildAccount,
   buildAdjustment,
@@ -30,8 +36,8 @@ describe('the cash-out editor', () => {
   test('saves the whole safe maximum without an acknowledgement', async () => {
     const app = await renderCashOut();
 
-    await press('Use all');
-    await press('Save cash-out');
+    await pressButton('Use all');
+    await pressButton('Save cash-out');
 
     expect(app.getServerAccount()).toMatchObject({
       cashOuts: [{ date: '2027-03-10', days: '5' }],
@@ -95,7 +101,7 @@ describe('the cash-out editor', () => {
     const app = await renderCashOut();
 
     await typeText('Days to cash out', ' 2,5 ');
-    await press('Save cash-out');
+    await pressButton('Save cash-out');
 
     expect(app.getServerAccount()).toMatchObject({ cashOuts: [{ days: '2.5' }] });
   });
@@ -110,7 +116,7 @@ describe('the cash-out editor', () => {
     await renderCashOut();
 
     await typeText('Days to cash out', text);
-    await press('Save cash-out');
+    await pressButton('Save cash-out');
 
     expect(screen.getByText(message)).toBeOnTheScreen();
     expect(screen.getByLabelText('Days to cash out')).toHaveDisplayValue(text);
@@ -129,12 +135,12 @@ describe('the cash-out editor', () => {
 describe('the adjustment editor', () => {
   test('saves a negative amount entered with the sign button', async () => {
     await renderApp({ url: '/ledger' });
-    await press('Add adjustment');
+    await pressButton('Add adjustment');
 
     await typeText('Amount', '1,25');
-    await press('Switch Amount between plus and minus');
+    await pressButton('Switch Amount between plus and minus');
     await typeText('Reason', 'Payroll correction');
-    await press('Save adjustment');
+    await pressButton('Save adjustment');
 
     expect(screen.getByRole('button', { name: /^Payroll correction, .*−1\.25/ })).toBeOnTheScreen();
   });
@@ -143,7 +149,7 @@ describe('the adjustment editor', () => {
     const account = buildAccount({ profile: { openingVacation: '3' } });
     await renderApp({ account, url: '/adjustments/add' });
 
-    await choose('Vacation');
+    await selectChoice('Vacation');
     await typeText('Amount', '2');
 
     expect(screen.getByLabelText('Vacation on 10 Mar: 5.00')).toBeOnTheScreen();
@@ -153,7 +159,7 @@ describe('the adjustment editor', () => {
     await renderApp({ url: '/adjustments/add?amount=2' });
 
     await typeText('Reason', '   ');
-    await press('Save adjustment');
+    await pressButton('Save adjustment');
 
     expect(screen.getByText('Give a reason, so that you can trace this later.')).toBeOnTheScreen();
   });
@@ -162,7 +168,7 @@ describe('the adjustment editor', () => {
     const url = '/adjustments/add?date=2027-02-25&balance=vacation&amount=-0.5&reason=Payslip';
     const app = await renderApp({ url });
 
-    await press('Save adjustment');
+    await pressButton('Save adjustment');
 
     expect(app.getServerAccount()).toMatchObject({
       adjustments: [{ date: '2027-02-25', balance: 'vacation', amount: '-0.5', reason: 'Payslip' }],

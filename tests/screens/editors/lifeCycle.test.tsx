@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import * as ledgerBuilder from '~/domain/ledger/buildLedger';
-import { pickDate, press, settle, typeText } from '~/tests/support/actions';
+import { pickDate, pressButton, advanceTimers, typeText } from '~/tests/support/actions';
 import {
   buildAccount,
   buildActivity,
@@ -22,18 +22,18 @@ function renderTripEditor() {
 
 async function saveOnOtherDevice(app: TestApp, record: Trip) {
   await act(async () => app.server.writeRecords(TEST_EMAIL, [{ recordType: 'trip', record }]));
-  await settle();
+  await advanceTimers();
 }
 
 describe('saving', () => {
   test('a double tap saves once and closes only the editor', async () => {
     const app = await renderApp({ url: '/ledger' });
-    await press('Add trip');
+    await pressButton('Add trip');
 
     const saveButton = screen.getByRole('button', { name: 'Save trip' });
     fireEvent.press(saveButton);
     fireEvent.press(saveButton);
-    await settle();
+    await advanceTimers();
 
     expect(app.getServerAccount().trips).toHaveLength(1);
     expect(screen).toHavePathname('/ledger');
@@ -44,7 +44,7 @@ describe('saving', () => {
     await typeText('Note', 'Forties Alpha');
     app.services.storage.setWritesFailing(true);
 
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(screen.getByText(/^Couldn’t save to this phone/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Forties Alpha');
@@ -53,10 +53,10 @@ describe('saving', () => {
   test('a retry after a failed write saves one record', async () => {
     const app = await renderApp({ url: '/trips/add' });
     app.services.storage.setWritesFailing(true);
-    await press('Save trip');
+    await pressButton('Save trip');
     app.services.storage.setWritesFailing(false);
 
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(app.getServerAccount().trips).toHaveLength(1);
   });
@@ -67,7 +67,7 @@ describe('the note', () => {
     const app = await renderTripEditor();
 
     await typeText('Note', '🚁'.repeat(500));
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(app.getServerAccount()).toMatchObject({ trips: [{ note: '🚁'.repeat(500) }] });
   });
@@ -76,7 +76,7 @@ describe('the note', () => {
     await renderTripEditor();
 
     await typeText('Note', '🚁'.repeat(501));
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(screen.getByText(/^Use at most 500 characters/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('🚁'.repeat(501));
@@ -85,7 +85,7 @@ describe('the note', () => {
   test('rebuilds no ledger while it is typed', async () => {
     await renderTripEditor();
     const buildLedger = jest.spyOn(ledgerBuilder, 'buildLedger');
-    await press('Increase Travel days out');
+    await pressButton('Increase Travel days out');
     expect(buildLedger).toHaveBeenCalledTimes(1);
 
     await typeText('Note', 'F');
@@ -100,7 +100,7 @@ describe('Cancel', () => {
   test('closes an untouched form without a prompt', async () => {
     await renderTripEditor();
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen).toHavePathname('/');
   });
@@ -109,8 +109,8 @@ describe('Cancel', () => {
     await renderTripEditor();
     await typeText('Note', 'Fog');
 
-    await press('Cancel');
-    await press('Keep editing');
+    await pressButton('Cancel');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Fog');
   });
@@ -119,8 +119,8 @@ describe('Cancel', () => {
     const app = await renderTripEditor();
     await typeText('Note', 'Fog');
 
-    await press('Cancel');
-    await press('Discard');
+    await pressButton('Cancel');
+    await pressButton('Discard');
 
     expect(screen).toHavePathname('/');
     expect(app.getServerAccount()).toMatchObject({ trips: [{ note: '' }] });
@@ -129,9 +129,9 @@ describe('Cancel', () => {
   test('prompts for input carried from the leave editor to the activity editor', async () => {
     await renderApp({ url: '/leaves/add' });
     await typeText('Note', 'Flu');
-    await press(/^Training, sick or standby/);
+    await pressButton(/^Training, sick or standby/);
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -148,10 +148,10 @@ test.each([
   async (key, path, label, record) => {
     const account = buildAccount({ [key]: [record] });
     const app = await renderApp({ account, url: `/${path}/${record.id}/edit` });
-    await press(label);
+    await pressButton(label);
     expect(app.getServerAccount()).toMatchObject({ [key]: [{ deleted: true }] });
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(app.getServerAccount()).toMatchObject({
       [key]: [{ ...record, updatedAt: expect.any(String) }],
@@ -161,10 +161,10 @@ test.each([
 
 test('Undo of a deletion is refused once a new entry has taken the days', async () => {
   const app = await renderTripEditor();
-  await press('Delete trip');
+  await pressButton('Delete trip');
   await saveOnOtherDevice(app, buildTrip({ startDate: trip.startDate, endDate: trip.endDate }));
 
-  await press('Undo');
+  await pressButton('Undo');
 
   expect(screen.getByText(/^Can’t undo/)).toBeOnTheScreen();
   expect(app.getServerAccount().trips.filter((record) => !record.deleted)).toHaveLength(1);
@@ -185,7 +185,7 @@ describe('a change on another device', () => {
     await pickDate('Back home', '2027-03-12');
     await saveOnOtherDevice(app, { ...trip, note: 'From the tablet' });
 
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(app.getServerAccount()).toMatchObject({
       trips: [{ endDate: '2027-03-12', note: 'From the tablet' }],
@@ -198,7 +198,7 @@ describe('a change on another device', () => {
     await saveOnOtherDevice(app, { ...trip, endDate: '2027-03-15' });
     await saveOnOtherDevice(app, { ...trip, endDate: '2027-03-16', note: 'From the tablet' });
 
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(app.getServerAccount()).toMatchObject({
       trips: [{ endDate: '2027-03-16', note: 'Fog' }],
@@ -210,7 +210,7 @@ describe('a change on another device', () => {
     await typeText('Note', 'Fog');
     await saveOnOtherDevice(app, { ...trip, endDate: '2027-03-16' });
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -221,7 +221,7 @@ describe('a change on another device', () => {
     await saveOnOtherDevice(app, { ...trip, deleted: true });
     expect(screen.getByText('Deleted on another device')).toBeOnTheScreen();
 
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(app.getServerAccount()).toMatchObject({ trips: [{ note: 'Fog', deleted: false }] });
   });

@@ -1,6 +1,6 @@
 import { screen } from 'expo-router/testing-library';
 
-import { choose, pickDate, press, typeText } from '~/tests/support/actions';
+import { selectChoice, pickDate, pressButton, typeText } from '~/tests/support/actions';
 import { buildAccount, buildActivity, buildLeave, buildTrip } from '~/tests/support/builders';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -28,7 +28,7 @@ describe('the trip editor', () => {
     const profile = { accrualRate: '1.5', openingDaysOff: '2' };
     await renderApp({ account: buildAccount({ profile }), url: '/trips/add' });
 
-    await choose('21 days');
+    await selectChoice('21 days');
 
     expect(screen.getByLabelText('Earns: +31.50')).toBeOnTheScreen();
     expect(screen.getByLabelText('Days off on 30 Mar: 33.50')).toBeOnTheScreen();
@@ -50,8 +50,8 @@ describe('the trip editor', () => {
   test('blocks more travel days than the trip has', async () => {
     await renderApp({ url: '/trips/add?startDate=2027-04-01&endDate=2027-04-01' });
 
-    await press('Increase Travel days back');
-    await press('Increase Travel days out');
+    await pressButton('Increase Travel days back');
+    await pressButton('Increase Travel days out');
 
     expect(screen.getByText('There are more travel days than days in the trip.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save trip' })).toBeDisabled();
@@ -76,7 +76,7 @@ describe('the trip editor', () => {
     const trip = buildTrip();
     await renderApp({ account: buildAccount({ trips: [trip] }), url: `/trips/${trip.id}/edit` });
 
-    await press(/^Crew change moved/);
+    await pressButton(/^Crew change moved/);
 
     expect(screen).toHavePathname(`/trips/${trip.id}/move`);
   });
@@ -86,7 +86,7 @@ describe('the trip editor', () => {
     await renderApp({ account: buildAccount({ trips: [trip] }), url: `/trips/${trip.id}/edit` });
     await typeText('Note', 'Fog');
 
-    await press(/^Crew change moved/);
+    await pressButton(/^Crew change moved/);
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
@@ -98,7 +98,7 @@ describe('the leave editor', () => {
     const app = await renderApp({ account, url: '/leaves/add' });
     expect(screen.getByText(/^Days off would be −3\.00 at the 25 Mar close/)).toBeOnTheScreen();
 
-    await press('Save leave');
+    await pressButton('Save leave');
 
     expect(app.getServerAccount()).toMatchObject({ leaves: [{ kind: 'home' }] });
   });
@@ -107,7 +107,7 @@ describe('the leave editor', () => {
     const account = buildAccount({ profile: { openingDaysOff: '-5', openingVacation: '10' } });
     await renderApp({ account, url: '/leaves/add' });
 
-    await choose('Vacation');
+    await selectChoice('Vacation');
 
     expect(screen.getByLabelText('Vacation on 16 Mar: 3.00')).toBeOnTheScreen();
     expect(screen.queryByText('This goes below zero')).toBeNull();
@@ -118,9 +118,9 @@ describe('the leave editor', () => {
     await pickDate('Last day', '2027-03-12');
     await typeText('Note', 'Flu');
 
-    await press(/^Training, sick or standby/);
-    await choose('Sick');
-    await press('Save days');
+    await pressButton(/^Training, sick or standby/);
+    await selectChoice('Sick');
+    await pressButton('Save days');
 
     expect(app.getServerAccount()).toMatchObject({
       leaves: [],
@@ -134,7 +134,7 @@ describe('the activity editor', () => {
     const activities = [buildActivity({ kind: 'standby', effect: 'earns' })];
     await renderApp({ account: buildAccount({ activities }), url: '/activities/add' });
 
-    await choose('Standby');
+    await selectChoice('Standby');
 
     expect(screen.getByRole('radio', { name: 'Earn leave' })).toBeChecked();
   });
@@ -142,8 +142,8 @@ describe('the activity editor', () => {
   test('previews the chosen effect', async () => {
     await renderApp({ url: '/activities/add' });
 
-    await choose('3 days');
-    await choose('Use leave');
+    await selectChoice('3 days');
+    await selectChoice('Use leave');
 
     expect(screen.getByLabelText('Uses: −3.00')).toBeOnTheScreen();
   });
@@ -157,7 +157,7 @@ describe('making room', () => {
     const app = await renderApp({ account, url: COURSE_URL });
     expect(screen.getByText('Becomes 15 Mar and 18–19 Mar')).toBeOnTheScreen();
 
-    await press('Split it and save');
+    await pressButton('Split it and save');
 
     expect(app.getServerAccount()).toMatchObject({
       activities: [{ startDate: '2027-03-16', endDate: '2027-03-17' }],
@@ -171,9 +171,9 @@ describe('making room', () => {
   test('is undone in one tap', async () => {
     const account = buildAccount({ leaves: [buildLeave()] });
     const app = await renderApp({ account, url: COURSE_URL });
-    await press('Split it and save');
+    await pressButton('Split it and save');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(app.getServerAccount()).toMatchObject({
       activities: [{ deleted: true }],
@@ -187,7 +187,7 @@ describe('making room', () => {
     const app = await renderApp({ account, url: `/trips/${trip.id}/edit` });
 
     await pickDate('Back home', '2027-03-16');
-    await press('Shorten it and save');
+    await pressButton('Shorten it and save');
 
     expect(app.getServerAccount()).toMatchObject({
       trips: [{ endDate: '2027-03-16' }],
@@ -211,7 +211,7 @@ describe('making room', () => {
     });
     await typeText('Note', 'Relief trip');
 
-    await press('Replace it and save');
+    await pressButton('Replace it and save');
 
     expect(
       screen.getByText(/no room to keep the note from Home leave, 15–19 Mar/)

@@ -2,7 +2,14 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { createDeletion } from '~/domain/recordChanges';
-import { choose, pickDate, press, settle, toggleSwitch, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  advanceTimers,
+  toggleSwitch,
+  typeText,
+} from '~/tests/support/actions';
 import { setAppState } from '~/tests/support/appState';
 import { buildAccount, buildEvent } from '~/tests/support/builders';
 import { renderApp, startApp } from '~/tests/support/renderApp';
@@ -19,7 +26,7 @@ const denyPrompt = (services) => (services.notificationScheduler.promptAnswer = 
 
 async function pressFirstReminder(app) {
   act(() => app.services.notificationScheduler.pressNotification(getScheduled(app)[0]));
-  await settle();
+  await advanceTimers();
 }
 
 describe('scheduling', () => {
@@ -31,7 +38,7 @@ describe('scheduling', () => {
       url: `/events/${event.id}/edit`,
     });
     await pickDate('Time', '08:02');
-    await press('Save event');
+    await pressButton('Save event');
 
     services.clock.advanceTime(ONE_MINUTE_MS - 1);
     expect(services.notificationScheduler.getDelivered()).toEqual([]);
@@ -43,7 +50,7 @@ describe('scheduling', () => {
     const app = await renderApp({ account: ACCOUNT, url: `/events/${EVENT.id}/edit` });
     expect(getTitles(app)).toEqual(['Medical']);
 
-    await press('Delete event');
+    await pressButton('Delete event');
 
     expect(getTitles(app)).toEqual([]);
   });
@@ -53,7 +60,7 @@ describe('scheduling', () => {
     expect(getTitles(app)).toEqual(['Medical']);
 
     app.server.writeRecords(TEST_EMAIL, [createDeletion('event', EVENT)]);
-    await settle();
+    await advanceTimers();
 
     expect(getTitles(app)).toEqual([]);
   });
@@ -83,7 +90,7 @@ describe('scheduling', () => {
     const app = await renderApp({ url: '/settings' });
 
     app.server.deleteUser(TEST_EMAIL);
-    await settle(ONE_MINUTE_MS);
+    await advanceTimers(ONE_MINUTE_MS);
 
     expect(getTitles(app)).toEqual([]);
   });
@@ -92,7 +99,7 @@ describe('scheduling', () => {
     const app = await renderApp({ url: '/settings/delete-account' });
 
     await typeText('Type DELETE to confirm', 'DELETE');
-    await press('Delete my account');
+    await pressButton('Delete my account');
 
     expect(getTitles(app)).toEqual([]);
   });
@@ -103,7 +110,7 @@ describe('the Reminders screen', () => {
     const profile = { closeDayOfMonth: 31, closeReminderLeadDays: 2 };
     const app = await renderApp({ account: buildAccount({ profile }), url: '/settings/reminders' });
 
-    await press('Increase Days before');
+    await pressButton('Increase Days before');
 
     expect(getScheduled(app)[0].timestampMs).toBe(Date.parse('2027-03-28T08:00Z'));
     expect(screen.getByText('Reminder Sun 28 Mar, 09:00')).toBeOnTheScreen();
@@ -152,7 +159,7 @@ describe('the Reminders screen', () => {
     });
     jest.mocked(app.services.notificationScheduler.schedule).mockRestore();
 
-    await press('Try again');
+    await pressButton('Try again');
 
     expect(getTitles(app)).toEqual(['Medical']);
   });
@@ -172,10 +179,10 @@ describe('permission', () => {
     const account = buildAccount({ profile: { closeReminderOn: false } });
     const { services } = await renderApp({ account, url: '/events/add?startDate=2027-03-20' });
     await typeText('Title', 'Medical');
-    await choose('1 hour before');
+    await selectChoice('1 hour before');
     expect(services.notificationScheduler.promptCount).toBe(0);
 
-    await press('Save event');
+    await pressButton('Save event');
 
     expect(services.notificationScheduler.promptCount).toBe(1);
   });
@@ -183,7 +190,7 @@ describe('permission', () => {
   test("a refusal shows a banner in Settings that opens the phone's settings", async () => {
     const { services } = await renderApp({ url: '/settings', prepare: denyPrompt });
 
-    await press('Open phone settings');
+    await pressButton('Open phone settings');
 
     expect(services.notificationScheduler.openedSettingsPages).toEqual(['notifications']);
   });
@@ -213,7 +220,7 @@ describe('permission', () => {
       prepare: ({ notificationScheduler }) => (notificationScheduler.permission = 'grantedInexact'),
     });
 
-    await press('Allow alarms');
+    await pressButton('Allow alarms');
 
     expect(services.notificationScheduler.openedSettingsPages).toEqual(['exactAlarms']);
   });
@@ -240,7 +247,7 @@ describe('a press', () => {
   test('on a second reminder for the same day opens the day again', async () => {
     const app = await renderApp({ account: ACCOUNT, url: '/settings' });
     await pressFirstReminder(app);
-    await press('Close');
+    await pressButton('Close');
 
     await pressFirstReminder(app);
 
@@ -272,7 +279,7 @@ describe('a press', () => {
     });
     expect(screen).toHavePathname('/payslips/2027-03-25');
 
-    await press(/^(Back|Cancel)$/);
+    await pressButton(/^(Back|Cancel)$/);
 
     expect(screen).toHavePathname('/');
   });
@@ -282,7 +289,7 @@ describe('a press', () => {
     await typeText('Title', 'Dentist');
 
     await pressFirstReminder(app);
-    await press('Keep editing');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
   });
@@ -292,7 +299,7 @@ describe('a press', () => {
     await typeText('Title', 'Dentist');
 
     await pressFirstReminder(app);
-    await press(/^(Back|Cancel)$/);
+    await pressButton(/^(Back|Cancel)$/);
 
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Dentist');
   });
@@ -303,7 +310,7 @@ test('two switches changed within one storage write are both saved', async () =>
 
   fireEvent.press(screen.getByRole('switch', { name: 'Period close' }));
   fireEvent.press(screen.getByRole('switch', { name: 'Events' }));
-  await settle();
+  await advanceTimers();
 
   expect(app.getServerAccount().profile).toMatchObject({
     closeReminderOn: false,

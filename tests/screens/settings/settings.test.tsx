@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { colorScheme } from 'nativewind';
 
 import { createProfileEdit } from '~/domain/recordChanges';
-import { choose, press, settle, toggleSwitch } from '~/tests/support/actions';
+import { selectChoice, pressButton, advanceTimers, toggleSwitch } from '~/tests/support/actions';
 import {
   buildAccount,
   buildAdjustment,
@@ -46,7 +46,7 @@ describe('the Settings tab', () => {
   ])('the row "%s" opens %s', async (label, pathname) => {
     await renderApp({ url: '/settings', isEmailConfirmed: false });
 
-    await press(new RegExp(`^${label}`));
+    await pressButton(new RegExp(`^${label}`));
 
     expect(screen).toHavePathname(pathname);
   });
@@ -69,14 +69,14 @@ describe('appearance', () => {
   test('a choice applies at once', async () => {
     await renderApp({ url: '/settings/appearance' });
 
-    await choose('Dark');
+    await selectChoice('Dark');
 
     expect(colorScheme.get()).toBe('dark');
   });
 
   test('a choice is restored at the next start', async () => {
     const { services } = await renderApp({ url: '/settings/appearance' });
-    await choose('Dark');
+    await selectChoice('Dark');
     screen.unmount();
     colorScheme.set('system');
 
@@ -95,9 +95,9 @@ describe('export', () => {
 
   test("the Ledger tab shares only its filter's rows, in the phone's number format", async () => {
     const app = await renderApp({ account, url: '/ledger', locale: NORWEGIAN_LOCALE });
-    await choose('Vacation');
+    await selectChoice('Vacation');
 
-    await press('Share as a spreadsheet');
+    await pressButton('Share as a spreadsheet');
 
     expect(getSharedFiles(app)[0].content.split('\r\n').slice(1)).toEqual([
       '2027-03-05;Vacation;Payroll correction;-1,5;-1,5;;;;;',
@@ -112,7 +112,7 @@ describe('export', () => {
   ])('"%s" shares %s', async (label, name, expectedText) => {
     const app = await renderApp({ account, url: '/settings/export' });
 
-    await press(label);
+    await pressButton(label);
 
     expect(getSharedFiles(app)).toMatchObject([
       { name, content: expect.stringContaining(expectedText) },
@@ -125,7 +125,7 @@ describe('export', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
-    await settle();
+    await advanceTimers();
 
     expect(getSharedFiles(app)).toHaveLength(1);
   });
@@ -140,7 +140,7 @@ describe('export', () => {
     const app = await renderApp({ url: '/settings/export' });
     app.services.fileSharing.isFailing = true;
 
-    await press('Share ledger');
+    await pressButton('Share ledger');
 
     expect(screen.getByText(/^Couldn’t create the file/)).toBeOnTheScreen();
   });
@@ -148,16 +148,16 @@ describe('export', () => {
 
 describe('sign-out', () => {
   async function signOut() {
-    await press('Sign out');
-    await press('Yes, sign out');
+    await pressButton('Sign out');
+    await pressButton('Yes, sign out');
   }
 
   async function editProfileOffline() {
     const app = await renderApp({ url: '/settings' });
     await act(async () => app.services.connectivity.setOnline(false));
-    await press(/^Reminders/);
+    await pressButton(/^Reminders/);
     await toggleSwitch('Events');
-    await press('Back');
+    await pressButton('Back');
     return app;
   }
 
@@ -180,9 +180,9 @@ describe('sign-out', () => {
 
   test('deletes the copies of exported files', async () => {
     const app = await renderApp({ url: '/settings' });
-    await press(/^Export/);
-    await press('Share all data');
-    await press('Back');
+    await pressButton(/^Export/);
+    await pressButton('Share all data');
+    await pressButton('Back');
 
     await signOut();
 
@@ -192,8 +192,8 @@ describe('sign-out', () => {
   test('can be cancelled', async () => {
     await renderApp({ url: '/settings' });
 
-    await press('Sign out');
-    await press('Stay signed in');
+    await pressButton('Sign out');
+    await pressButton('Stay signed in');
 
     expect(screen).toHavePathname('/settings');
   });
@@ -201,7 +201,7 @@ describe('sign-out', () => {
   test('warns of an unsent change', async () => {
     await editProfileOffline();
 
-    await press('Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText(/^1 change hasn’t been sent yet and will be lost/)).toBeOnTheScreen();
   });
@@ -211,9 +211,9 @@ describe('sign-out', () => {
     const otherEdit = createProfileEdit(buildAccount().profile, { closeReminderLeadDays: 5 });
     app.server.writeRecords(TEST_EMAIL, [otherEdit], '2027-03-10T13:00:00.000Z');
     await act(async () => app.services.connectivity.setOnline(true));
-    await settle();
+    await advanceTimers();
 
-    await press('Sign out');
+    await pressButton('Sign out');
 
     expect(screen.getByText(/^1 edit is waiting for your review/)).toBeOnTheScreen();
   });

@@ -1,7 +1,13 @@
 import { act, screen } from 'expo-router/testing-library';
 
 import { createDeletion, createProfileEdit } from '~/domain/recordChanges';
-import { choose, pickDate, press, settle, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  advanceTimers,
+  typeText,
+} from '~/tests/support/actions';
 import { buildAccount, buildPayRuleChange, buildTrip } from '~/tests/support/builders';
 import { NORWEGIAN_LOCALE } from '~/tests/support/locales';
 import { removeTimeZones } from '~/tests/support/removeTimeZones';
@@ -31,13 +37,13 @@ function openScreen(url: string, account: Account, options = {}) {
 
 async function openChangeForm(account: Account, options = {}) {
   const app = await openScreen('/settings/pay-rules', account, options);
-  await press('Change pay rules');
+  await pressButton('Change pay rules');
   return app;
 }
 
 async function writeFromOtherDevice(app: TestApp, change: RecordChange) {
   await act(async () => app.server.writeRecords(TEST_EMAIL, [change]));
-  await settle();
+  await advanceTimers();
 }
 
 function listLiveChanges(app: TestApp) {
@@ -57,8 +63,8 @@ describe('changing pay rules from a date', () => {
     await pickDate('Applies from', '2027-03-01');
     await typeText(RATE, '1.0');
 
-    await press('Save pay rules');
-    await press('Back');
+    await pressButton('Save pay rules');
+    await pressButton('Back');
 
     expect(screen.getByRole('button', { name: 'Days off: 30.00' })).toBeOnTheScreen();
   });
@@ -74,10 +80,10 @@ describe('changing pay rules from a date', () => {
 
   it('saves a move to 28-day periods', async () => {
     const app = await openChangeForm(buildRotaAccount());
-    await choose('Every few weeks');
+    await selectChoice('Every few weeks');
     await pickDate('A date when a period closes', '2027-04-16');
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(screen.getByText(/^Next close Fri,? 16 Apr/)).toBeOnTheScreen();
     expect(listLiveChanges(app)).toMatchObject([{ periodType: 'interval', periodDays: 28 }]);
@@ -111,7 +117,7 @@ describe('changing pay rules from a date', () => {
     await typeText(RATE, '1.5');
     expect(screen.getByRole('alert', { name: /This replaces the change/ })).toBeOnTheScreen();
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(listLiveChanges(app)).toMatchObject([{ accrualRate: '1.5' }]);
   });
@@ -132,7 +138,7 @@ describe('changing pay rules from a date', () => {
     await openChangeForm(buildRotaAccount());
     await typeText('Closes on day', '32');
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(screen.getByRole('alert', { name: 'Enter a day from 1 to 31.' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Closes on day')).toHaveDisplayValue('32');
@@ -142,7 +148,7 @@ describe('changing pay rules from a date', () => {
     await openChangeForm(buildRotaAccount());
     await typeText(RATE, '1');
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
   });
@@ -151,11 +157,11 @@ describe('changing pay rules from a date', () => {
 describe('correcting a mistake', () => {
   it('edits the profile when no change applies today', async () => {
     const app = await openChangeForm(buildRotaAccount());
-    await choose('Correct a mistake');
+    await selectChoice('Correct a mistake');
     await typeText(RATE, '1');
     expect(screen.getByLabelText('Days off today, was 20.00: 40.00')).toBeOnTheScreen();
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(app.getServerAccount()).toMatchObject({
       profile: { accrualRate: '1' },
@@ -166,10 +172,10 @@ describe('correcting a mistake', () => {
   it('edits the change that applies today', async () => {
     const promotion = buildPromotion();
     const app = await openChangeForm(buildRotaAccount([promotion]));
-    await choose('Correct a mistake');
+    await selectChoice('Correct a mistake');
     await typeText(RATE, '1.5');
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(app.getServerAccount()).toMatchObject({
       profile: { accrualRate: '0.5' },
@@ -179,11 +185,11 @@ describe('correcting a mistake', () => {
 
   it('can be undone', async () => {
     const app = await openChangeForm(buildRotaAccount());
-    await choose('Correct a mistake');
+    await selectChoice('Correct a mistake');
     await typeText(RATE, '1');
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(app.getServerAccount().profile?.accrualRate).toBe('0.5');
   });
@@ -192,17 +198,17 @@ describe('correcting a mistake', () => {
 describe('pay rule history', () => {
   it('moves a change to another date', async () => {
     await openScreen('/settings/pay-rules', buildRotaAccount([buildPromotion()]));
-    await press(/^From 1 Mar/);
+    await pressButton(/^From 1 Mar/);
     await pickDate('Applies from', '2027-03-11');
 
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
     expect(screen.getByRole('button', { name: /^From 11 Mar.*Current/ })).toBeOnTheScreen();
   });
 
   it('edits the starting rules and leaves a later change alone', async () => {
     await openScreen('/settings/pay-rules', buildRotaAccount([buildPromotion()]));
-    await press(/^Starting rules/);
+    await pressButton(/^Starting rules/);
 
     await typeText(RATE, '0.75');
 
@@ -211,11 +217,11 @@ describe('pay rule history', () => {
 
   it('deletes a change, and restores it with Undo', async () => {
     await openScreen('/settings/pay-rules', buildRotaAccount([buildPromotion()]));
-    await press(/^From 1 Mar/);
-    await press('Delete this change');
+    await pressButton(/^From 1 Mar/);
+    await pressButton('Delete this change');
     expect(screen.getByText('0.5 days off per day on board')).toBeOnTheScreen();
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('1 day off per day on board')).toBeOnTheScreen();
   });
@@ -224,11 +230,11 @@ describe('pay rule history', () => {
     const replaced = buildPromotion();
     const current = { ...buildPromotion(), accrualRate: '2', updatedAt: '2027-03-02T00:00:00Z' };
     await openScreen('/settings/pay-rules', buildRotaAccount([replaced, current]));
-    await press(/^From 1 Mar.*Current/);
+    await pressButton(/^From 1 Mar.*Current/);
     await typeText(RATE, '1.5');
-    await press('Save pay rules');
+    await pressButton('Save pay rules');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('2 days off per day on board')).toBeOnTheScreen();
   });
@@ -250,7 +256,7 @@ describe('opening balances', () => {
     await openScreen(URL, buildRotaAccount());
     await typeText('Days off', '12');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(screen.getByRole('alert', { name: /Choose where these figures/ })).toBeOnTheScreen();
   });
@@ -258,7 +264,7 @@ describe('opening balances', () => {
   it('previews a payslip balance without the days that it already includes', async () => {
     await openScreen(URL, buildRotaAccount());
     await typeText('Days off', '12');
-    await choose(/^From my payslip/);
+    await selectChoice(/^From my payslip/);
 
     await pickDate('Period ending', '2027-02-25');
 
@@ -268,9 +274,9 @@ describe('opening balances', () => {
   it('returns to the setup day when the balances are no longer from a payslip', async () => {
     const profile = { openingFromPayslip: true, openingDate: '2026-11-25', openingDaysOff: '9' };
     const app = await openScreen(URL, buildAccount({ profile }));
-    await choose('From before the first entry I log');
+    await selectChoice('From before the first entry I log');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(app.getServerAccount().profile).toMatchObject({
       openingFromPayslip: false,
@@ -287,7 +293,7 @@ describe('opening balances', () => {
       createProfileEdit(account.profile, { openingVacation: '4', accrualRate: '1.5' })
     );
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(app.getServerAccount().profile).toMatchObject({
       openingDaysOff: '10',
@@ -304,22 +310,22 @@ describe('country and time zone', () => {
 
   it('clears the region when the country changes', async () => {
     const app = await openScreen(URL, buildAccount({ profile: { regionCode: 'GB-SCT' } }));
-    await press(/^Country, /);
+    await pressButton(/^Country, /);
     await typeText('Search', 'phil');
-    await choose('Philippines');
+    await selectChoice('Philippines');
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(app.getServerAccount().profile).toMatchObject({ countryCode: 'PH', regionCode: null });
   });
 
   it('finds a time zone by its former name', async () => {
     const app = await openScreen(URL, buildAccount());
-    await press(/^Time zone, /);
+    await pressButton(/^Time zone, /);
     await typeText('Search', 'kiev');
-    await choose(/^Kyiv/);
+    await selectChoice(/^Kyiv/);
 
-    await press('Save');
+    await pressButton('Save');
 
     expect(app.getServerAccount().profile?.timeZone).toBe('Europe/Kyiv');
   });
@@ -327,10 +333,10 @@ describe('country and time zone', () => {
   it('keeps the time zone when the phone does not know the chosen one', async () => {
     await openScreen(URL, buildAccount());
     removeTimeZones('Europe/Oslo');
-    await press(/^Time zone, /);
+    await pressButton(/^Time zone, /);
     await typeText('Search', 'stavanger');
 
-    await choose(/^Oslo/);
+    await selectChoice(/^Oslo/);
 
     expect(screen.getByRole('alert', { name: /doesn’t know Oslo time/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Time zone, London' })).toBeOnTheScreen();
@@ -346,7 +352,7 @@ describe('country and time zone', () => {
 
   it('says what to try when a search finds nothing', async () => {
     await openScreen(URL, buildAccount());
-    await press(/^Time zone, /);
+    await pressButton(/^Time zone, /);
 
     await typeText('Search', 'Peterhead');
 

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
-import { choose, pickDate, press, settle, typeText } from '~/tests/support/actions';
+import {
+  selectChoice,
+  pickDate,
+  pressButton,
+  advanceTimers,
+  typeText,
+} from '~/tests/support/actions';
 import { AMERICAN_LOCALE, NORWEGIAN_LOCALE } from '~/tests/support/locales';
 import { renderApp } from '~/tests/support/renderApp';
 
@@ -17,7 +23,7 @@ async function openSetup(step: keyof typeof STEP_NUMBERS, options = {}) {
 
 async function continueTo(step: keyof typeof STEP_NUMBERS) {
   for (let stepNumber = getStepNumber(); stepNumber < STEP_NUMBERS[step]; stepNumber += 1) {
-    await press('Continue');
+    await pressButton('Continue');
   }
   expect(getStepNumber()).toBe(STEP_NUMBERS[step]);
 }
@@ -28,7 +34,7 @@ function getStepNumber() {
 
 async function finishSetup() {
   await continueTo('summary');
-  await press('Go to Home');
+  await pressButton('Go to Home');
 }
 
 afterEach(() => jest.restoreAllMocks());
@@ -37,7 +43,7 @@ describe('finishing', () => {
   it('saves the default answers and opens Home', async () => {
     const app = await openSetup('summary');
 
-    await press('Go to Home');
+    await pressButton('Go to Home');
 
     expect(screen.getByRole('button', { name: 'Days off: 0.00' })).toBeOnTheScreen();
     expect(app.getServerAccount().profile).toMatchObject({
@@ -66,10 +72,10 @@ describe('finishing', () => {
 
   it('opens Plan rota with the picked rota', async () => {
     await openSetup('rate');
-    await choose('2/3');
+    await selectChoice('2/3');
     await continueTo('summary');
 
-    await press('Plan my rota');
+    await pressButton('Plan my rota');
 
     expect(screen).toHavePathnameWithParams('/rota/plan?preset=2%2F3');
     expect(screen.getByRole('radio', { name: '2/3' })).toBeChecked();
@@ -77,22 +83,22 @@ describe('finishing', () => {
 
   it('opens Plan rota with the days of a custom rota', async () => {
     await openSetup('rate');
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days on board', '10');
     await typeText('Days at home', '5');
     await continueTo('summary');
 
-    await press('Plan my rota');
+    await pressButton('Plan my rota');
 
     expect(screen).toHavePathnameWithParams('/rota/plan?daysOn=10&daysOff=5');
   });
 
   it('has Home below Plan rota', async () => {
     await openSetup('summary');
-    await press('Plan my rota');
+    await pressButton('Plan my rota');
     expect(screen).toHavePathname('/rota/plan');
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen).toHavePathname('/');
   });
@@ -101,7 +107,7 @@ describe('finishing', () => {
     const app = await openSetup('summary');
     act(() => app.services.connectivity.setOnline(false));
 
-    await press('Go to Home');
+    await pressButton('Go to Home');
 
     expect(screen).toHavePathname('/');
   });
@@ -111,11 +117,11 @@ describe('finishing', () => {
     await typeText(RATE, '1.5');
     await continueTo('summary');
     app.services.storage.setWritesFailing(true);
-    await press('Plan my rota');
+    await pressButton('Plan my rota');
     expect(screen.getByRole('alert', { name: /Couldn’t save/ })).toBeOnTheScreen();
 
     app.services.storage.setWritesFailing(false);
-    await press('Go to Home');
+    await pressButton('Go to Home');
 
     expect(app.getServerAccount().profile?.accrualRate).toBe('1.5');
   });
@@ -125,9 +131,9 @@ describe('finishing', () => {
     const button = screen.getByRole('button', { name: 'Plan my rota' });
     fireEvent.press(button);
     fireEvent.press(button);
-    await settle();
+    await advanceTimers();
 
-    await press('Cancel');
+    await pressButton('Cancel');
 
     expect(screen).toHavePathname('/');
   });
@@ -140,9 +146,9 @@ describe('moving between steps', () => {
     await continueTo('period');
     await typeText('Closes on day', '4x');
 
-    await press('Back');
+    await pressButton('Back');
     expect(screen.getByLabelText(RATE)).toHaveDisplayValue('1,5');
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByLabelText('Closes on day')).toHaveDisplayValue('4x');
   });
@@ -153,7 +159,7 @@ describe('moving between steps', () => {
 
     fireEvent.press(button);
     fireEvent.press(button);
-    await settle();
+    await advanceTimers();
 
     expect(getStepNumber()).toBe(3);
   });
@@ -172,9 +178,9 @@ describe('moving between steps', () => {
 
   it('signs out after a confirmation', async () => {
     await openSetup('rate');
-    await press('Sign out');
+    await pressButton('Sign out');
 
-    await press('Yes, sign out');
+    await pressButton('Yes, sign out');
 
     expect(screen).toHavePathname('/auth/sign-in');
   });
@@ -191,7 +197,7 @@ describe('country and time zone', () => {
   it('requires the region of a country whose holidays differ', async () => {
     await openSetup('region', { locale: { countryCode: 'GB' } });
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('alert', { name: /Choose your region/ })).toBeOnTheScreen();
     expect(getStepNumber()).toBe(1);
@@ -200,17 +206,17 @@ describe('country and time zone', () => {
   it('shows the next holiday of the chosen region', async () => {
     await openSetup('region', { locale: { countryCode: 'GB' } });
 
-    await press(/^Region, /);
-    await choose('Northern Ireland');
+    await pressButton(/^Region, /);
+    await selectChoice('Northern Ireland');
 
     expect(screen.getByText(/Patrick's Day/)).toBeOnTheScreen();
   });
 
   it('dates the opening in the chosen time zone', async () => {
     const app = await openSetup('region');
-    await press(/^Time zone, /);
+    await pressButton(/^Time zone, /);
     await typeText('Search', 'auckland');
-    await choose(/^Auckland/);
+    await selectChoice(/^Auckland/);
 
     await finishSetup();
 
@@ -229,7 +235,7 @@ describe('country and time zone', () => {
   it('asks for a time zone when the phone has only an offset', async () => {
     await openSetup('region', { locale: { countryCode: 'PH', timeZone: 'Etc/GMT-8' } });
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('alert', { name: 'Choose your time zone.' })).toBeOnTheScreen();
   });
@@ -252,7 +258,7 @@ describe('the rate', () => {
     await openSetup('rate');
     await typeText(RATE, text);
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
     expect(screen.getByLabelText(RATE)).toHaveDisplayValue(text);
@@ -260,27 +266,27 @@ describe('the rate', () => {
 
   it('offers the break-even rate of a 2/3 rota', async () => {
     await openSetup('rate');
-    await choose('2/3');
+    await selectChoice('2/3');
 
-    await press('Use 1.5');
+    await pressButton('Use 1.5');
 
     expect(screen.getByLabelText('14 days on board earn 21 days off')).toBeOnTheScreen();
   });
 
   it('rounds the break-even rate of a custom rota up at the sixth decimal', async () => {
     await openSetup('rate');
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days on board', '21');
     await typeText('Days at home', '7');
 
-    await press('Use 0.333334');
+    await pressButton('Use 0.333334');
 
     expect(screen.getByLabelText(RATE)).toHaveDisplayValue('0.333334');
   });
 
   it('says when the break-even rate is above the limit', async () => {
     await openSetup('rate');
-    await choose('Custom');
+    await selectChoice('Custom');
     await typeText('Days on board', '14');
     await typeText('Days at home', '35');
 
@@ -298,7 +304,7 @@ describe('the pay period', () => {
 
   it('shows the closes of 28-day periods', async () => {
     await openSetup('period');
-    await choose('Every few weeks');
+    await selectChoice('Every few weeks');
 
     await pickDate('A date when a period closes', '2027-01-08');
 
@@ -308,7 +314,7 @@ describe('the pay period', () => {
   it('saves 28-day periods, ignoring bad text in the hidden monthly field', async () => {
     const app = await openSetup('period');
     await typeText('Closes on day', 'last');
-    await choose('Every few weeks');
+    await selectChoice('Every few weeks');
     await pickDate('A date when a period closes', '2027-01-08');
 
     await finishSetup();
@@ -335,7 +341,7 @@ describe('opening balances', () => {
     await openSetup('opening');
     await typeText('Vacation', '3');
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.queryByRole('radio', { checked: true })).toBeNull();
     expect(screen.getByRole('alert', { name: /Choose where these figures/ })).toBeOnTheScreen();
@@ -344,8 +350,8 @@ describe('opening balances', () => {
   it('saves a negative balance entered with the ± button', async () => {
     const app = await openSetup('opening');
     await typeText('Days off', '4,5');
-    await press('Switch Days off between plus and minus');
-    await choose('From before the first entry I log');
+    await pressButton('Switch Days off between plus and minus');
+    await selectChoice('From before the first entry I log');
 
     await finishSetup();
 
@@ -357,21 +363,21 @@ describe('opening balances', () => {
 
   it('moves the suggested payslip date with an edit of the pay period', async () => {
     await openSetup('opening');
-    await choose('From my payslip for the period ending 28 Feb');
+    await selectChoice('From my payslip for the period ending 28 Feb');
 
-    await press('Back');
+    await pressButton('Back');
     await typeText('Closes on day', '5');
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('radio', { name: /period ending 5 Mar$/ })).toBeChecked();
   });
 
   it('refuses a payslip date in the future', async () => {
     await openSetup('opening');
-    await choose(/^From my payslip/);
+    await selectChoice(/^From my payslip/);
     await pickDate('Period ending', '2027-03-11');
 
-    await press('Continue');
+    await pressButton('Continue');
 
     expect(screen.getByRole('alert', { name: /hasn’t ended yet/ })).toBeOnTheScreen();
     expect(getStepNumber()).toBe(4);
@@ -382,13 +388,13 @@ describe('opening balances', () => {
     await typeText('Closes on day', '25');
     await continueTo('opening');
     await typeText('Days off', '20');
-    await choose('From my payslip for the period ending 25 Jan');
+    await selectChoice('From my payslip for the period ending 25 Jan');
     await finishSetup();
 
-    await press('Add trip');
+    await pressButton('Add trip');
     await pickDate('Leave home', '2027-01-13');
     await pickDate('Back home', '2027-02-09');
-    await press('Save trip');
+    await pressButton('Save trip');
 
     expect(screen.getByRole('button', { name: 'Days off: 27.00' })).toBeOnTheScreen();
   });
